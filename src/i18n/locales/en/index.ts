@@ -1,0 +1,23 @@
+import backup from './backup.json';
+import board from './board.json';
+import common from './common.json';
+import directories from './directories.json';
+import effects from './effects.json';
+import keyboard from './keyboard.json';
+import library from './library.json';
+import navigation from './navigation.json';
+import options from './options.json';
+import playback from './playback.json';
+import player from './player.json';
+import playlists from './playlists.json';
+import queue from './queue.json';
+import radio from './radio.json';
+import ringtone from './ringtone.json';
+import search from './search.json';
+import settings from './settings.json';
+import sleepTimer from './sleepTimer.json';
+import storage from './storage.json';
+import time from './time.json';
+import widget from './widget.json';
+
+export default { backup, board, common, directories, effects, keyboard, library, navigation, options, playback, player, playlists, queue, radio, ringtone, search, settings, sleepTimer, storage, time, widget };
