@@ -1,0 +1,91 @@
+import { createEmitter } from '../../src/lib/createEmitter';
+import type { KeyboardInput, KeyCombination, KeyPress } from '../../src/platform/KeyboardInput';
+
+const TABBABLE_SELECTOR = ':is(button, input, textarea, a[href], [tabindex]):not([tabindex="-1"])';
+
+interface FocusTrap {
+  container: HTMLElement;
+  previousElement: Element | null;
+}
+
+/** The preview's keyboard. In a browser, a React Native view's ref is its DOM element. */
+export function createDomKeyboardInput(): KeyboardInput {
+  const presses = createEmitter<KeyPress>();
+  let consumedKeys: readonly KeyCombination[] = [];
+  let focusTraps: FocusTrap[] = [];
+  let inertElements: HTMLElement[] = [];
+
+  function handleKeyEvent(event: KeyboardEvent): void {
+    const key = consumedKeys.find((consumedKey) => consumedKey === formatKeyCombination(event));
+    const isTyping = (event.target as Element).matches('input, textarea');
+    if (!key || (isTyping && key !== 'Escape')) return;
+    event.preventDefault();
+    event.stopPropagation();
+    if (event.type === 'keydown') presses.emitEvent({ key, isRepeat: event.repeat });
+  }
+
+  function setFocusTraps(traps: FocusTrap[]): void {
+    focusTraps = traps;
+    for (const element of inertElements) element.inert = false;
+    inertElements = listElementsOutside(traps.at(-1)?.container).filter(({ inert }) => !inert);
+    for (const element of inertElements) element.inert = true;
+  }
+
+  window.addEventListener('keydown', handleKeyEvent, { capture: true });
+  window.addEventListener('keyup', handleKeyEvent, { capture: true });
+
+  return {
+    setConsumedKeys(keys) {
+      consumedKeys = keys;
+    },
+    addKeyListener: presses.addListener,
+    focusView: (view) => focusElement(view as HTMLElement),
+    focusViewAfter(view) {
+      const container = view as HTMLElement;
+      const outside = listTabbables(document.body).filter((item) => !container.contains(item));
+      const following = outside.find(
+        (item) => container.compareDocumentPosition(item) & Node.DOCUMENT_POSITION_FOLLOWING,
+      );
+      (following ?? outside[0])?.focus();
+    },
+    trapFocus(view) {
+      const trap = { container: view as HTMLElement, previousElement: document.activeElement };
+      setFocusTraps([...focusTraps, trap]);
+      if (!trap.container.contains(document.activeElement)) focusElement(trap.container);
+      return () => {
+        setFocusTraps(focusTraps.filter((other) => other !== trap));
+        if (trap.previousElement instanceof HTMLElement) trap.previousElement.focus();
+      };
+    },
+  };
+}
+
+function formatKeyCombination(event: KeyboardEvent): string {
+  const modifiers = [
+    event.ctrlKey && 'Ctrl',
+    event.altKey && 'Alt',
+    event.shiftKey && 'Shift',
+    event.metaKey && 'Meta',
+  ];
+  return [...modifiers.filter(Boolean), event.code.replace(/^(Key|Digit)/, '')].join('+');
+}
+
+function listTabbables(container: HTMLElement): HTMLElement[] {
+  return [...container.querySelectorAll<HTMLElement>(TABBABLE_SELECTOR)].filter(
+    (element) =>
+      element.checkVisibility() && !element.closest('[inert], [aria-hidden="true"], :disabled'),
+  );
+}
+
+function focusElement(element: HTMLElement): void {
+  const target = element.matches(TABBABLE_SELECTOR) ? element : listTabbables(element)[0];
+  target?.focus({ preventScroll: true });
+}
+
+/** The siblings of `element` and of each of its ancestors. */
+function listElementsOutside(element: HTMLElement | undefined): HTMLElement[] {
+  const parent = element?.parentElement;
+  if (!parent || element === document.body) return [];
+  const siblings = [...parent.children].filter((child) => child !== element) as HTMLElement[];
+  return [...siblings, ...listElementsOutside(parent)];
+}
