@@ -1,0 +1,41 @@
+import type { PlatformAdapters } from '../platform/PlatformAdapters';
+import type { SystemInfo } from '../platform/SystemInfo';
+import type { SystemUi } from '../platform/SystemUi';
+import { createNoticeService, type NoticeService } from './notices/createNoticeService';
+import { createSettingsService, type SettingsService } from './settings/createSettingsService';
+import { createStorageService } from './storage/createStorageService';
+import type { StorageService } from './storage/StorageService';
+import { createVolumeService, type VolumeService } from './volume/createVolumeService';
+
+export interface Services {
+  /** Resolves when every service has restored its stored state. */
+  restoration: Promise<void>;
+  notices: NoticeService;
+  settings: SettingsService;
+  storage: StorageService;
+  systemInfo: SystemInfo;
+  systemUi: SystemUi;
+  volume: VolumeService;
+}
+
+/** Runs once a process, outside React, since the notification and widget work with no screen. */
+export function createServices(platform: PlatformAdapters): Services {
+  const notices = createNoticeService();
+  const storage = createStorageService({ ...platform, notices });
+  const settings = createSettingsService({ ...platform, storage });
+  const volume = createVolumeService(platform);
+
+  async function restoreServices(): Promise<void> {
+    await settings.restoreState();
+  }
+
+  return {
+    restoration: restoreServices(),
+    notices,
+    settings,
+    storage,
+    systemInfo: platform.systemInfo,
+    systemUi: platform.systemUi,
+    volume,
+  };
+}
