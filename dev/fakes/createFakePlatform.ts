@@ -1,6 +1,7 @@
 import type { PlatformAdapters } from '../../src/platform/PlatformAdapters';
 import type { Scheduler } from '../../src/platform/Scheduler';
 import { createFakeAppLifecycle, type FakeAppLifecycle } from './createFakeAppLifecycle';
+import { createFakeKeyboardInput, type FakeKeyboardInput } from './createFakeKeyboardInput';
 import { createFakeKeyValueStore, type FakeKeyValueStore } from './createFakeKeyValueStore';
 import type { FakeScheduler } from './createFakeScheduler';
 import { createFakeSystemInfo, type FakeSystemInfo } from './createFakeSystemInfo';
@@ -9,6 +10,7 @@ import { createFakeSystemVolume } from './createFakeSystemVolume';
 
 export interface FakePlatform<Clock extends Scheduler = FakeScheduler> extends PlatformAdapters {
   appLifecycle: FakeAppLifecycle;
+  keyboardInput: FakeKeyboardInput;
   keyValueStore: FakeKeyValueStore;
   scheduler: Clock;
   systemInfo: FakeSystemInfo;
@@ -19,6 +21,7 @@ export interface FakePlatform<Clock extends Scheduler = FakeScheduler> extends P
 export function createFakePlatform<Clock extends Scheduler>(scheduler: Clock): FakePlatform<Clock> {
   return {
     appLifecycle: createFakeAppLifecycle(),
+    keyboardInput: createFakeKeyboardInput(),
     keyValueStore: createFakeKeyValueStore(),
     scheduler,
     systemInfo: createFakeSystemInfo(),

@@ -1,6 +1,7 @@
 import type { PlatformAdapters } from '../platform/PlatformAdapters';
 import type { SystemInfo } from '../platform/SystemInfo';
 import type { SystemUi } from '../platform/SystemUi';
+import { createKeyboardService, type KeyboardService } from './keyboard/createKeyboardService';
 import { createNoticeService, type NoticeService } from './notices/createNoticeService';
 import { createSettingsService, type SettingsService } from './settings/createSettingsService';
 import { createStorageService } from './storage/createStorageService';
@@ -10,6 +11,7 @@ import { createVolumeService, type VolumeService } from './volume/createVolumeSe
 export interface Services {
   /** Resolves when every service has restored its stored state. */
   restoration: Promise<void>;
+  keyboard: KeyboardService;
   notices: NoticeService;
   settings: SettingsService;
   storage: StorageService;
@@ -31,6 +33,7 @@ export function createServices(platform: PlatformAdapters): Services {
 
   return {
     restoration: restoreServices(),
+    keyboard: createKeyboardService(platform),
     notices,
     settings,
     storage,
