@@ -5,7 +5,7 @@ const TABBABLE_SELECTOR = ':is(button, input, textarea, a[href], [tabindex]):not
 
 interface FocusTrap {
   container: HTMLElement;
-  previousElement: Element | null;
+  returnTarget: Element | null;
 }
 
 /** The preview's keyboard. In a browser, a React Native view's ref is its DOM element. */
@@ -39,7 +39,12 @@ export function createDomKeyboardInput(): KeyboardInput {
       consumedKeys = keys;
     },
     addKeyListener: presses.addListener,
-    focusView: (view) => focusElement(view as HTMLElement),
+    focusView(view) {
+      const element = view as HTMLElement;
+      const trap = focusTraps.at(-1);
+      if (trap && !trap.container.contains(element)) trap.returnTarget = element;
+      else focusElement(element);
+    },
     focusViewAfter(view) {
       const container = view as HTMLElement;
       const outside = listTabbables(document.body).filter((item) => !container.contains(item));
@@ -49,12 +54,14 @@ export function createDomKeyboardInput(): KeyboardInput {
       (following ?? outside[0])?.focus();
     },
     trapFocus(view) {
-      const trap = { container: view as HTMLElement, previousElement: document.activeElement };
+      const trap = { container: view as HTMLElement, returnTarget: document.activeElement };
       setFocusTraps([...focusTraps, trap]);
       if (!trap.container.contains(document.activeElement)) focusElement(trap.container);
       return () => {
         setFocusTraps(focusTraps.filter((other) => other !== trap));
-        if (trap.previousElement instanceof HTMLElement) trap.previousElement.focus();
+        if (trap.returnTarget instanceof HTMLElement && trap.returnTarget !== document.body) {
+          focusElement(trap.returnTarget);
+        }
       };
     },
   };

@@ -1,21 +1,31 @@
 import type { Unsubscribe } from '../lib/createEmitter';
 
-export type KeyName =
-  | 'Space'
-  | 'Escape'
-  | 'Delete'
-  | 'ContextMenu'
-  | `Arrow${'Left' | 'Right' | 'Up' | 'Down'}`
-  | 'PageUp'
-  | 'PageDown'
-  | 'Home'
-  | 'End'
-  | 'F6'
-  | 'F10'
-  | 'F'
-  | 'R'
-  | 'S'
-  | `${1 | 2 | 3 | 4 | 5}`;
+export const KEY_NAMES = [
+  'Space',
+  'Escape',
+  'Delete',
+  'ContextMenu',
+  'ArrowLeft',
+  'ArrowRight',
+  'ArrowUp',
+  'ArrowDown',
+  'PageUp',
+  'PageDown',
+  'Home',
+  'End',
+  'F6',
+  'F10',
+  'F',
+  'R',
+  'S',
+  '1',
+  '2',
+  '3',
+  '4',
+  '5',
+] as const;
+
+export type KeyName = (typeof KEY_NAMES)[number];
 
 export type KeyCombination = KeyName | `${'Ctrl' | 'Alt' | 'Shift'}+${KeyName}`;
 
@@ -36,7 +46,10 @@ export interface KeyboardInput {
    */
   setConsumedKeys(keys: readonly KeyCombination[]): void;
   addKeyListener(listener: (press: KeyPress) => void): Unsubscribe;
-  /** Gives keyboard and screen-reader focus to `view`, or to its first focusable descendant. */
+  /**
+   * Gives keyboard and screen-reader focus to `view`, or to its first focusable descendant. A view
+   * outside the active focus trap receives focus when that trap is removed.
+   */
   focusView(view: ViewInstance): void;
   /** Moves keyboard focus to the first control that follows `container` and its descendants. */
   focusViewAfter(container: ViewInstance): void;

@@ -1,0 +1,27 @@
+import type { ReactElement, Ref } from 'react';
+import type { SharedValue } from 'react-native-reanimated';
+
+export interface ListHandle {
+  scrollToTop(): void;
+}
+
+/** The props that `VirtualList` and `ReorderList` share. */
+export interface ListProps<Item> {
+  items: readonly Item[];
+  getItemKey: (item: Item) => string;
+  /** A new function re-renders every mounted row. */
+  renderItem: (item: Item, index: number) => ReactElement;
+  header?: ReactElement;
+  footer?: ReactElement;
+  /** Shown below the header when there are no items. */
+  empty?: ReactElement;
+  /** Padding below the last row, for the bars that cover the bottom of the list. */
+  bottomInset?: number;
+  /** Height of a bar that covers the top of the list. It adds no padding. */
+  topOverlayHeight?: number;
+  /** Receives the scroll offset on the UI thread. */
+  scrollOffset?: SharedValue<number>;
+  /** Text beside the fast scroller while it is dragged. The default is the row number. */
+  getScrollLabel?: (item: Item) => string;
+  ref?: Ref<ListHandle>;
+}
