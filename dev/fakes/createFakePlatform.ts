@@ -1,8 +1,11 @@
 import type { PlatformAdapters } from '../../src/platform/PlatformAdapters';
 import type { Scheduler } from '../../src/platform/Scheduler';
 import { createFakeAppLifecycle, type FakeAppLifecycle } from './createFakeAppLifecycle';
+import { createFakeHttpClient, type FakeHttpClient } from './createFakeHttpClient';
 import { createFakeKeyboardInput, type FakeKeyboardInput } from './createFakeKeyboardInput';
 import { createFakeKeyValueStore, type FakeKeyValueStore } from './createFakeKeyValueStore';
+import { createFakeNetworkMonitor, type FakeNetworkMonitor } from './createFakeNetworkMonitor';
+import { createFakeRadioDirectory, type FakeRadioDirectory } from './createFakeRadioDirectory';
 import type { FakeScheduler } from './createFakeScheduler';
 import { createFakeSystemInfo, type FakeSystemInfo } from './createFakeSystemInfo';
 import { createFakeSystemUi, type FakeSystemUi } from './createFakeSystemUi';
@@ -10,8 +13,11 @@ import { createFakeSystemVolume } from './createFakeSystemVolume';
 
 export interface FakePlatform<Clock extends Scheduler = FakeScheduler> extends PlatformAdapters {
   appLifecycle: FakeAppLifecycle;
+  httpClient: FakeHttpClient;
   keyboardInput: FakeKeyboardInput;
   keyValueStore: FakeKeyValueStore;
+  networkMonitor: FakeNetworkMonitor;
+  radioDirectory: FakeRadioDirectory;
   scheduler: Clock;
   systemInfo: FakeSystemInfo;
   systemUi: FakeSystemUi;
@@ -21,8 +27,11 @@ export interface FakePlatform<Clock extends Scheduler = FakeScheduler> extends P
 export function createFakePlatform<Clock extends Scheduler>(scheduler: Clock): FakePlatform<Clock> {
   return {
     appLifecycle: createFakeAppLifecycle(),
+    httpClient: createFakeHttpClient(),
     keyboardInput: createFakeKeyboardInput(),
     keyValueStore: createFakeKeyValueStore(),
+    networkMonitor: createFakeNetworkMonitor(),
+    radioDirectory: createFakeRadioDirectory(scheduler),
     scheduler,
     systemInfo: createFakeSystemInfo(),
     systemUi: createFakeSystemUi(),

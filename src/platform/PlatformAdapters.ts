@@ -1,6 +1,9 @@
+import type { RadioDirectory } from '../services/radio/RadioDirectory';
 import type { AppLifecycle } from './AppLifecycle';
+import type { HttpClient } from './HttpClient';
 import type { KeyboardInput } from './KeyboardInput';
 import type { KeyValueStore } from './KeyValueStore';
+import type { NetworkMonitor } from './NetworkMonitor';
 import type { Scheduler } from './Scheduler';
 import type { SystemInfo } from './SystemInfo';
 import type { SystemUi } from './SystemUi';
@@ -9,8 +12,11 @@ import type { SystemVolume } from './SystemVolume';
 /** Everything that touches the device. An entry point supplies the implementations. */
 export interface PlatformAdapters {
   appLifecycle: AppLifecycle;
+  httpClient: HttpClient;
   keyboardInput: KeyboardInput;
   keyValueStore: KeyValueStore;
+  networkMonitor: NetworkMonitor;
+  radioDirectory: RadioDirectory;
   scheduler: Scheduler;
   systemInfo: SystemInfo;
   systemUi: SystemUi;

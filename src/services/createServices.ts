@@ -3,6 +3,8 @@ import type { SystemInfo } from '../platform/SystemInfo';
 import type { SystemUi } from '../platform/SystemUi';
 import { createKeyboardService, type KeyboardService } from './keyboard/createKeyboardService';
 import { createNoticeService, type NoticeService } from './notices/createNoticeService';
+import { createRadioService } from './radio/createRadioService';
+import type { RadioService } from './radio/RadioService';
 import { createSettingsService, type SettingsService } from './settings/createSettingsService';
 import { createStorageService } from './storage/createStorageService';
 import type { StorageService } from './storage/StorageService';
@@ -13,6 +15,7 @@ export interface Services {
   restoration: Promise<void>;
   keyboard: KeyboardService;
   notices: NoticeService;
+  radio: RadioService;
   settings: SettingsService;
   storage: StorageService;
   systemInfo: SystemInfo;
@@ -25,16 +28,19 @@ export function createServices(platform: PlatformAdapters): Services {
   const notices = createNoticeService();
   const storage = createStorageService({ ...platform, notices });
   const settings = createSettingsService({ ...platform, storage });
+  const radio = createRadioService({ ...platform, storage, notices });
   const volume = createVolumeService(platform);
 
   async function restoreServices(): Promise<void> {
     await settings.restoreState();
+    await radio.restoreState();
   }
 
   return {
     restoration: restoreServices(),
     keyboard: createKeyboardService(platform),
     notices,
+    radio,
     settings,
     storage,
     systemInfo: platform.systemInfo,

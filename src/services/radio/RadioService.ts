@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { Unsubscribe } from '../../lib/createEmitter';
 import type { StationSearch } from './createStationSearch';
 import type { CustomStationErrors, CustomStationInput } from './customStationInput';
 import type { RadioRecord } from './RadioRecord';
@@ -12,6 +13,9 @@ export interface RadioState {
   favourites: Station[];
   customStations: Station[];
 }
+
+export type CustomStationEvent =
+  { type: 'edited'; station: Station } | { type: 'deleted'; stationId: string };
 
 export interface RadioService {
   store: StoreApi<RadioState>;
@@ -27,6 +31,8 @@ export interface RadioService {
   ): Promise<CustomStationErrors | undefined>;
   /** Also removes the station from the favourites, and offers Undo. */
   deleteCustomStation(stationId: string): Promise<void>;
+  /** Lets the queue, which holds copies of stations, follow the user's changes. */
+  addCustomStationListener(listener: (event: CustomStationEvent) => void): Unsubscribe;
   getBackupData(): RadioRecord;
   /** False before the restore, and when the stored record is unreadable or from a newer version. */
   isWritable(): boolean;

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { TranslationKey } from '../../i18n/TranslationKey';
+import { createEmitter } from '../../lib/createEmitter';
 import type { NetworkMonitor } from '../../platform/NetworkMonitor';
 import type { Scheduler } from '../../platform/Scheduler';
 import type { NoticeService } from '../notices/createNoticeService';
@@ -10,7 +11,12 @@ import { findCustomStationErrors, normalizeCustomStationInput } from './customSt
 import { mergeRadioRecords } from './mergeRadioRecords';
 import type { RadioDirectory } from './RadioDirectory';
 import { MAX_SAVED_STATION_COUNT, type RadioRecord, radioRecordSchema } from './RadioRecord';
-import { type RadioService, type RadioState, selectIsFavourite } from './RadioService';
+import {
+  type CustomStationEvent,
+  type RadioService,
+  type RadioState,
+  selectIsFavourite,
+} from './RadioService';
 import type { Station } from './Station';
 
 interface Dependencies {
@@ -60,6 +66,7 @@ export function createRadioService(dependencies: Dependencies): RadioService {
     schema: radioRecordSchema,
     getData: getRecord,
   });
+  const customStationEmitter = createEmitter<CustomStationEvent>();
   let restoration: Promise<void> | undefined;
 
   function getRecord(): RadioRecord {
@@ -104,6 +111,7 @@ export function createRadioService(dependencies: Dependencies): RadioService {
     store,
     search: createStationSearch(radioDirectory),
     restoreState,
+    addCustomStationListener: customStationEmitter.addListener,
     getBackupData: getRecord,
     isWritable: record.isWritable,
 
@@ -150,6 +158,7 @@ export function createRadioService(dependencies: Dependencies): RadioService {
           ? [...customStations, station]
           : replaceStation(customStations, station),
       });
+      if (!isNew) customStationEmitter.emitEvent({ type: 'edited', station });
       return undefined;
     },
 
@@ -162,6 +171,7 @@ export function createRadioService(dependencies: Dependencies): RadioService {
         favourites: omitStation(favourites, stationId),
         customStations: omitStation(customStations, stationId),
       });
+      customStationEmitter.emitEvent({ type: 'deleted', stationId });
       offerUndo('radio.streamDeleted', station, () =>
         updateRecord({
           favourites: reinsertStation(getRecord().favourites, favourites, stationId),

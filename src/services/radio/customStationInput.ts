@@ -1,7 +1,6 @@
+import { type NameError, validateName } from '../../lib/validateName';
 import type { Station } from './Station';
 import { findStreamUrlError, normalizeStreamUrl, type StreamUrlError } from './streamUrl';
-
-export const MAX_STATION_NAME_LENGTH = 80;
 
 export interface CustomStationInput {
   name: string;
@@ -9,7 +8,7 @@ export interface CustomStationInput {
 }
 
 export interface CustomStationErrors {
-  name?: 'empty' | 'tooLong';
+  name?: NameError;
   streamUrl?: StreamUrlError | 'duplicate' | 'limitReached';
 }
 
@@ -20,11 +19,6 @@ export function normalizeCustomStationInput(input: CustomStationInput): CustomSt
   };
 }
 
-function findNameError(name: string): CustomStationErrors['name'] {
-  if (name === '') return 'empty';
-  return [...name].length > MAX_STATION_NAME_LENGTH ? 'tooLong' : undefined;
-}
-
 /** `input` is normalized, and `otherStations` excludes the station being edited. */
 export function findCustomStationErrors(
   input: CustomStationInput,
@@ -32,7 +26,7 @@ export function findCustomStationErrors(
 ): CustomStationErrors | undefined {
   const isDuplicate = otherStations.some((station) => station.streamUrl === input.streamUrl);
   const errors: CustomStationErrors = {
-    name: findNameError(input.name),
+    name: validateName(input.name, []) ?? undefined,
     streamUrl: isDuplicate ? 'duplicate' : findStreamUrlError(input.streamUrl),
   };
   return errors.name || errors.streamUrl ? errors : undefined;
