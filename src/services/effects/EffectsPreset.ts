@@ -18,8 +18,10 @@ export const effectLevelsSchema = z.object({
 
 export const effectsPresetSchema = effectLevelsSchema.extend({
   id: z.string().min(1),
-  name: z.string().min(1),
+  name: z.string().trim().min(1),
 });
+
+export const effectsPresetsSchema = z.array(effectsPresetSchema).max(MAX_PRESET_COUNT);
 
 export type EffectLevels = z.infer<typeof effectLevelsSchema>;
 export type EffectsPreset = z.infer<typeof effectsPresetSchema>;
