@@ -1,40 +1,52 @@
 import type { PlatformAdapters } from '../../src/platform/PlatformAdapters';
 import type { Scheduler } from '../../src/platform/Scheduler';
 import { createFakeAppLifecycle, type FakeAppLifecycle } from './createFakeAppLifecycle';
+import { createFakeAudioEffects, type FakeAudioEffects } from './createFakeAudioEffects';
 import { createFakeHttpClient, type FakeHttpClient } from './createFakeHttpClient';
 import { createFakeKeyboardInput, type FakeKeyboardInput } from './createFakeKeyboardInput';
 import { createFakeKeyValueStore, type FakeKeyValueStore } from './createFakeKeyValueStore';
 import { createFakeNetworkMonitor, type FakeNetworkMonitor } from './createFakeNetworkMonitor';
 import { createFakeRadioDirectory, type FakeRadioDirectory } from './createFakeRadioDirectory';
 import type { FakeScheduler } from './createFakeScheduler';
+import {
+  createFakeSpectrumAnalyzer,
+  type FakeSpectrumAnalyzer,
+} from './createFakeSpectrumAnalyzer';
 import { createFakeSystemInfo, type FakeSystemInfo } from './createFakeSystemInfo';
 import { createFakeSystemUi, type FakeSystemUi } from './createFakeSystemUi';
 import { createFakeSystemVolume } from './createFakeSystemVolume';
+import { createFakeTimePicker, type FakeTimePicker } from './createFakeTimePicker';
 
 export interface FakePlatform<Clock extends Scheduler = FakeScheduler> extends PlatformAdapters {
   appLifecycle: FakeAppLifecycle;
+  audioEffects: FakeAudioEffects;
   httpClient: FakeHttpClient;
   keyboardInput: FakeKeyboardInput;
   keyValueStore: FakeKeyValueStore;
   networkMonitor: FakeNetworkMonitor;
   radioDirectory: FakeRadioDirectory;
   scheduler: Clock;
+  spectrumAnalyzer: FakeSpectrumAnalyzer;
   systemInfo: FakeSystemInfo;
   systemUi: FakeSystemUi;
+  timePicker: FakeTimePicker;
 }
 
 /** Tests pass a fake `scheduler`; the preview passes one that runs in real time. */
 export function createFakePlatform<Clock extends Scheduler>(scheduler: Clock): FakePlatform<Clock> {
   return {
     appLifecycle: createFakeAppLifecycle(),
+    audioEffects: createFakeAudioEffects(),
     httpClient: createFakeHttpClient(),
     keyboardInput: createFakeKeyboardInput(),
     keyValueStore: createFakeKeyValueStore(),
     networkMonitor: createFakeNetworkMonitor(),
     radioDirectory: createFakeRadioDirectory(scheduler),
     scheduler,
+    spectrumAnalyzer: createFakeSpectrumAnalyzer(),
     systemInfo: createFakeSystemInfo(),
     systemUi: createFakeSystemUi(),
     systemVolume: createFakeSystemVolume(),
+    timePicker: createFakeTimePicker(),
   };
 }

@@ -1,24 +1,30 @@
 import type { RadioDirectory } from '../services/radio/RadioDirectory';
 import type { AppLifecycle } from './AppLifecycle';
+import type { AudioEffects } from './AudioEffects';
 import type { HttpClient } from './HttpClient';
 import type { KeyboardInput } from './KeyboardInput';
 import type { KeyValueStore } from './KeyValueStore';
 import type { NetworkMonitor } from './NetworkMonitor';
 import type { Scheduler } from './Scheduler';
+import type { SpectrumAnalyzer } from './SpectrumAnalyzer';
 import type { SystemInfo } from './SystemInfo';
 import type { SystemUi } from './SystemUi';
 import type { SystemVolume } from './SystemVolume';
+import type { TimePicker } from './TimePicker';
 
 /** Everything that touches the device. An entry point supplies the implementations. */
 export interface PlatformAdapters {
   appLifecycle: AppLifecycle;
+  audioEffects: AudioEffects;
   httpClient: HttpClient;
   keyboardInput: KeyboardInput;
   keyValueStore: KeyValueStore;
   networkMonitor: NetworkMonitor;
   radioDirectory: RadioDirectory;
   scheduler: Scheduler;
+  spectrumAnalyzer: SpectrumAnalyzer;
   systemInfo: SystemInfo;
   systemUi: SystemUi;
   systemVolume: SystemVolume;
+  timePicker: TimePicker;
 }
