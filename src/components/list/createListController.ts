@@ -1,0 +1,97 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { clampNumber } from '../../lib/clampNumber';
+
+/** What the controller reads from its list, and does to it. Offsets are in content coordinates. */
+export interface ListAdapter {
+  itemCount: number;
+  getKey(index: number): string | undefined;
+  isFocusable(index: number): boolean;
+  getRowBounds(index: number): { y: number; height: number } | undefined;
+  /** The part of the content that is on screen and that no bar covers. */
+  getVisibleBounds(): { y: number; height: number };
+  scrollToRow(index: number): void;
+  leaveList(): void;
+  onMove?: (fromIndex: number, toIndex: number) => void;
+  onRemove?: (index: number) => void;
+}
+
+/** The row with `itemKey` takes focus once it is mounted at `index`, that is, after an edit. */
+interface FocusRequest {
+  itemKey: string;
+  index: number;
+}
+
+/** Keyboard and screen-reader commands on the rows of one list. */
+export interface ListController {
+  store: StoreApi<{ focusRequest: FocusRequest | null }>;
+  clearFocusRequest(): void;
+  revealRow(index: number): void;
+  focusFirstRow(): void;
+  focusLastRow(): void;
+  focusRowByPage(index: number, direction: 1 | -1): void;
+  leaveList(): void;
+  moveRow(index: number, direction: 1 | -1): void;
+  removeRow(index: number): void;
+}
+
+export function createListController(getList: () => ListAdapter): ListController {
+  const store = createStore<{ focusRequest: FocusRequest | null }>(() => ({ focusRequest: null }));
+
+  function requestFocus(itemKey: string | undefined, index: number): void {
+    if (itemKey !== undefined) store.setState({ focusRequest: { itemKey, index } });
+  }
+
+  function revealRow(index: number): void {
+    const row = getList().getRowBounds(index);
+    const visible = getList().getVisibleBounds();
+    const isVisible = row && row.y >= visible.y && row.y + row.height <= visible.y + visible.height;
+    if (!isVisible) getList().scrollToRow(index);
+  }
+
+  function findFocusableIndex(startIndex: number, step: number): number | undefined {
+    const { itemCount, isFocusable } = getList();
+    for (let index = startIndex; index >= 0 && index < itemCount; index += step) {
+      if (isFocusable(index)) return index;
+    }
+    return undefined;
+  }
+
+  function focusNearestRow(targetIndex: number, direction: 1 | -1): void {
+    const startIndex = clampNumber(targetIndex, 0, getList().itemCount - 1);
+    const index =
+      findFocusableIndex(startIndex, direction) ?? findFocusableIndex(startIndex, -direction);
+    if (index === undefined) return;
+    revealRow(index);
+    requestFocus(getList().getKey(index), index);
+  }
+
+  return {
+    store,
+    clearFocusRequest: () => store.setState({ focusRequest: null }),
+    revealRow,
+    focusFirstRow: () => focusNearestRow(0, 1),
+    focusLastRow: () => focusNearestRow(getList().itemCount - 1, -1),
+    focusRowByPage(index, direction) {
+      const rowHeight = getList().getRowBounds(index)?.height;
+      const rowCount = rowHeight ? Math.floor(getList().getVisibleBounds().height / rowHeight) : 1;
+      focusNearestRow(index + direction * Math.max(1, rowCount), direction);
+    },
+    leaveList: () => getList().leaveList(),
+    moveRow(index, direction) {
+      const { itemCount, getKey, onMove } = getList();
+      const toIndex = index + direction;
+      if (!onMove || toIndex < 0 || toIndex >= itemCount) return;
+      requestFocus(getKey(index), toIndex);
+      onMove(index, toIndex);
+      revealRow(toIndex);
+    },
+    removeRow(index) {
+      const { itemCount, getKey, onRemove } = getList();
+      if (!onRemove) return;
+      if (index < itemCount - 1) requestFocus(getKey(index + 1), index);
+      else requestFocus(getKey(index - 1), index - 1);
+      onRemove(index);
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import { useMemo } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+import {
+  useAnimatedScrollHandler,
+  useSharedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
+
+import type { ListProps } from './ListProps';
+
+/** The scroll geometry of a list, in shared values, so that a change re-renders nothing. */
+export interface ListViewport {
+  scrollOffset: SharedValue<number>;
+  height: SharedValue<number>;
+  contentHeight: SharedValue<number>;
+  topOverlayHeight: number;
+  bottomInset: number;
+  handleLayout: (event: LayoutChangeEvent) => void;
+  handleContentSizeChange: (width: number, height: number) => void;
+}
+
+type ViewportProps = Pick<ListProps<never>, 'scrollOffset' | 'topOverlayHeight' | 'bottomInset'>;
+
+export function useListViewport({
+  scrollOffset: externalScrollOffset,
+  topOverlayHeight = 0,
+  bottomInset = 0,
+}: ViewportProps): {
+  viewport: ListViewport;
+  scrollHandler: ReturnType<typeof useAnimatedScrollHandler>;
+} {
+  const internalScrollOffset = useSharedValue(0);
+  const scrollOffset = externalScrollOffset ?? internalScrollOffset;
+  const height = useSharedValue(0);
+  const contentHeight = useSharedValue(0);
+  const scrollHandler = useAnimatedScrollHandler((event) =>
+    scrollOffset.set(event.contentOffset.y),
+  );
+
+  const viewport = useMemo<ListViewport>(
+    () => ({
+      scrollOffset,
+      height,
+      contentHeight,
+      topOverlayHeight,
+      bottomInset,
+      handleLayout: (event) => height.set(event.nativeEvent.layout.height),
+      handleContentSizeChange: (_width, newHeight) => contentHeight.set(newHeight),
+    }),
+    [scrollOffset, height, contentHeight, topOverlayHeight, bottomInset],
+  );
+  return { viewport, scrollHandler };
+}
