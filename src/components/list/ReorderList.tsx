@@ -39,19 +39,23 @@ const RENDERED_VIEWPORT_COUNT = 5;
 const MAX_REMOVED_COUNT_WITHOUT_REMOUNT = 500;
 
 /** A list whose rows can be moved and removed. Every row is `theme.rowHeight` high. */
-export function ReorderList<Item>({ ref, ...props }: ReorderListProps<Item>): ReactElement {
+export function ReorderList<Item>(props: ReorderListProps<Item>): ReactElement {
+  return <ReorderListInstance key={useRemountKey(props.items.length)} {...props} />;
+}
+
+function ReorderListInstance<Item>({ ref, ...props }: ReorderListProps<Item>): ReactElement {
   const { items, getItemKey, renderItem, onMove, onRemove } = props;
-  const { initialIndex = 0, isReorderEnabled = true } = props;
+  const { isReorderEnabled = true } = props;
+  const [initialIndex] = useState(props.initialIndex ?? 0);
   const { colors, rowHeight } = useTheme();
   const { translate, formatNumber } = useTranslator();
-  const { performHapticFeedback } = useServices().systemUi;
+  const { systemUi } = useServices();
   const windowRowCount = Math.ceil(useWindowDimensions().height / rowHeight);
   const containerRef = useRef<View>(null);
   const listRef = useRef<FlatList<Item>>(null);
   const hasScrolledToInitialRow = useRef(false);
   const [measuredHeaderHeight, setMeasuredHeaderHeight] = useState(0);
   const { viewport, scrollHandler } = useListViewport(props);
-  const remountKey = useRemountKey(items.length);
 
   const headerHeight = props.header ? measuredHeaderHeight : 0;
   const getItemLayout = useCallback(
@@ -117,6 +121,7 @@ export function ReorderList<Item>({ ref, ...props }: ReorderListProps<Item>): Re
     () => Gesture.Pan().activeOffsetY([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE]),
     [],
   );
+  const performHapticFeedback = useCallback(() => systemUi.performHapticFeedback(), [systemUi]);
   const handleDragStartOrEnd = useCallback(() => {
     'worklet';
     scheduleOnRN(performHapticFeedback);
@@ -138,7 +143,6 @@ export function ReorderList<Item>({ ref, ...props }: ReorderListProps<Item>): Re
       scrollToOffset={scrollToOffset}
     >
       <ReorderableList
-        key={remountKey}
         ref={listRef}
         data={items as Item[]}
         keyExtractor={getItemKey}
@@ -148,7 +152,6 @@ export function ReorderList<Item>({ ref, ...props }: ReorderListProps<Item>): Re
         initialScrollIndex={initialIndex > windowRowCount ? initialIndex : undefined}
         initialNumToRender={windowRowCount}
         windowSize={RENDERED_VIEWPORT_COUNT}
-        strictMode
         ListHeaderComponent={
           props.header && (
             <View onLayout={(event) => setMeasuredHeaderHeight(event.nativeEvent.layout.height)}>

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import {
   useAnimatedScrollHandler,
@@ -36,6 +36,9 @@ export function useListViewport({
   const scrollHandler = useAnimatedScrollHandler((event) =>
     scrollOffset.set(event.contentOffset.y),
   );
+
+  // An external value outlives the list, and the next list that mounts starts at offset 0.
+  useEffect(() => () => scrollOffset.set(0), [scrollOffset]);
 
   const viewport = useMemo<ListViewport>(
     () => ({
