@@ -16,3 +16,17 @@ export interface Playlist {
   updatedAtMs: number;
   items: readonly PlaylistItem[];
 }
+
+export type PlaylistLimitError = 'tooManyPlaylists' | 'playlistFull' | 'tooManyItems';
+
+/** `itemCounts` holds the length of each playlist. */
+export function findLimitError(itemCounts: readonly number[]): PlaylistLimitError | undefined {
+  if (itemCounts.length > MAX_PLAYLIST_COUNT) return 'tooManyPlaylists';
+  if (itemCounts.some((count) => count > MAX_PLAYLIST_ITEM_COUNT)) return 'playlistFull';
+  const totalCount = itemCounts.reduce((sum, count) => sum + count, 0);
+  return totalCount > MAX_TOTAL_ITEM_COUNT ? 'tooManyItems' : undefined;
+}
+
+export function getTrackIds(playlist: Playlist): string[] {
+  return playlist.items.map((item) => item.trackId);
+}
