@@ -2,6 +2,7 @@ import type { PlatformAdapters } from '../../src/platform/PlatformAdapters';
 import type { Scheduler } from '../../src/platform/Scheduler';
 import { createFakeAppLifecycle, type FakeAppLifecycle } from './createFakeAppLifecycle';
 import { createFakeAudioEffects, type FakeAudioEffects } from './createFakeAudioEffects';
+import { createFakeFileStore, type FakeFileStore } from './createFakeFileStore';
 import { createFakeHttpClient, type FakeHttpClient } from './createFakeHttpClient';
 import { createFakeKeyboardInput, type FakeKeyboardInput } from './createFakeKeyboardInput';
 import { createFakeKeyValueStore, type FakeKeyValueStore } from './createFakeKeyValueStore';
@@ -20,6 +21,7 @@ import { createFakeTimePicker, type FakeTimePicker } from './createFakeTimePicke
 export interface FakePlatform<Clock extends Scheduler = FakeScheduler> extends PlatformAdapters {
   appLifecycle: FakeAppLifecycle;
   audioEffects: FakeAudioEffects;
+  fileStore: FakeFileStore;
   httpClient: FakeHttpClient;
   keyboardInput: FakeKeyboardInput;
   keyValueStore: FakeKeyValueStore;
@@ -37,6 +39,7 @@ export function createFakePlatform<Clock extends Scheduler>(scheduler: Clock): F
   return {
     appLifecycle: createFakeAppLifecycle(),
     audioEffects: createFakeAudioEffects(),
+    fileStore: createFakeFileStore(scheduler),
     httpClient: createFakeHttpClient(),
     keyboardInput: createFakeKeyboardInput(),
     keyValueStore: createFakeKeyValueStore(),

@@ -1,6 +1,7 @@
 import type { RadioDirectory } from '../services/radio/RadioDirectory';
 import type { AppLifecycle } from './AppLifecycle';
 import type { AudioEffects } from './AudioEffects';
+import type { FileStore } from './FileStore';
 import type { HttpClient } from './HttpClient';
 import type { KeyboardInput } from './KeyboardInput';
 import type { KeyValueStore } from './KeyValueStore';
@@ -16,6 +17,7 @@ import type { TimePicker } from './TimePicker';
 export interface PlatformAdapters {
   appLifecycle: AppLifecycle;
   audioEffects: AudioEffects;
+  fileStore: FileStore;
   httpClient: HttpClient;
   keyboardInput: KeyboardInput;
   keyValueStore: KeyValueStore;
