@@ -3,11 +3,17 @@ import type { Scheduler } from '../../src/platform/Scheduler';
 import { createFakeAppLifecycle, type FakeAppLifecycle } from './createFakeAppLifecycle';
 import { createFakeAudioEffects, type FakeAudioEffects } from './createFakeAudioEffects';
 import { createFakeFileStore, type FakeFileStore } from './createFakeFileStore';
+import { createFakeAudioPlayer, type FakeAudioPlayer } from './createFakeAudioPlayer';
+import {
+  createFakeExternalFileSource,
+  type FakeExternalFileSource,
+} from './createFakeExternalFileSource';
 import { createFakeHttpClient, type FakeHttpClient } from './createFakeHttpClient';
 import { createFakeKeyboardInput, type FakeKeyboardInput } from './createFakeKeyboardInput';
 import { createFakeKeyValueStore, type FakeKeyValueStore } from './createFakeKeyValueStore';
 import { createFakeNetworkMonitor, type FakeNetworkMonitor } from './createFakeNetworkMonitor';
 import { createFakeRadioDirectory, type FakeRadioDirectory } from './createFakeRadioDirectory';
+import { createFakeRingtoneAdapter, type FakeRingtoneAdapter } from './createFakeRingtoneAdapter';
 import type { FakeScheduler } from './createFakeScheduler';
 import {
   createFakeSpectrumAnalyzer,
@@ -22,11 +28,14 @@ export interface FakePlatform<Clock extends Scheduler = FakeScheduler> extends P
   appLifecycle: FakeAppLifecycle;
   audioEffects: FakeAudioEffects;
   fileStore: FakeFileStore;
+  audioPlayer: FakeAudioPlayer;
+  externalFileSource: FakeExternalFileSource;
   httpClient: FakeHttpClient;
   keyboardInput: FakeKeyboardInput;
   keyValueStore: FakeKeyValueStore;
   networkMonitor: FakeNetworkMonitor;
   radioDirectory: FakeRadioDirectory;
+  ringtoneAdapter: FakeRingtoneAdapter;
   scheduler: Clock;
   spectrumAnalyzer: FakeSpectrumAnalyzer;
   systemInfo: FakeSystemInfo;
@@ -45,6 +54,7 @@ export function createFakePlatform<Clock extends Scheduler>(scheduler: Clock): F
     keyValueStore: createFakeKeyValueStore(),
     networkMonitor: createFakeNetworkMonitor(),
     radioDirectory: createFakeRadioDirectory(scheduler),
+    ringtoneAdapter: createFakeRingtoneAdapter(),
     scheduler,
     spectrumAnalyzer: createFakeSpectrumAnalyzer(),
     systemInfo: createFakeSystemInfo(),
