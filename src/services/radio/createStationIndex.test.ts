@@ -1,0 +1,24 @@
+import { createStationIndex } from './createStationIndex';
+import { createTestStation, getNames } from './testing/createTestStation';
+
+const index = createStationIndex();
+index.addStations([
+  createTestStation('Blue Room', { tags: ['blues', 'jazz', 'cadena'] }),
+  createTestStation('Jazz Café', { tags: ['jazz', 'cadena'] }),
+  createTestStation('Jazzercise', { tags: ['pop'] }),
+]);
+
+test.each([
+  ['CAFE', null, ['Jazz Café']],
+  ['jazz', null, ['Jazz Café', 'Jazzercise', 'Blue Room']],
+  ['room jazz', null, ['Blue Room']],
+  ['', 'jazz', ['Blue Room', 'Jazz Café']],
+  ['jazz', 'pop', ['Jazzercise']],
+  [' ', null, []],
+])('the query "%s" with the tag %s finds %j', (query, tag, expected) => {
+  expect(getNames(index.searchStations(query, tag))).toEqual(expected);
+});
+
+test('getTags lists the known genres that have stations, most frequent first', () => {
+  expect(index.getTags()).toEqual(['jazz', 'pop', 'blues']);
+});
