@@ -8,9 +8,12 @@ import {
   createFakeExternalFileSource,
   type FakeExternalFileSource,
 } from './createFakeExternalFileSource';
+import { createFakeBluetoothSerial, type FakeBluetoothSerial } from './createFakeBluetoothSerial';
+import { createFakeHomeWidget, type FakeHomeWidget } from './createFakeHomeWidget';
 import { createFakeHttpClient, type FakeHttpClient } from './createFakeHttpClient';
 import { createFakeKeyboardInput, type FakeKeyboardInput } from './createFakeKeyboardInput';
 import { createFakeKeyValueStore, type FakeKeyValueStore } from './createFakeKeyValueStore';
+import { createFakeMediaLibrary, type FakeMediaLibrary } from './createFakeMediaLibrary';
 import { createFakeNetworkMonitor, type FakeNetworkMonitor } from './createFakeNetworkMonitor';
 import { createFakeRadioDirectory, type FakeRadioDirectory } from './createFakeRadioDirectory';
 import { createFakeRingtoneAdapter, type FakeRingtoneAdapter } from './createFakeRingtoneAdapter';
@@ -30,9 +33,12 @@ export interface FakePlatform<Clock extends Scheduler = FakeScheduler> extends P
   fileStore: FakeFileStore;
   audioPlayer: FakeAudioPlayer;
   externalFileSource: FakeExternalFileSource;
+  bluetoothSerial: FakeBluetoothSerial;
+  homeWidget: FakeHomeWidget;
   httpClient: FakeHttpClient;
   keyboardInput: FakeKeyboardInput;
   keyValueStore: FakeKeyValueStore;
+  mediaLibrary: FakeMediaLibrary;
   networkMonitor: FakeNetworkMonitor;
   radioDirectory: FakeRadioDirectory;
   ringtoneAdapter: FakeRingtoneAdapter;
@@ -49,9 +55,12 @@ export function createFakePlatform<Clock extends Scheduler>(scheduler: Clock): F
     appLifecycle: createFakeAppLifecycle(),
     audioEffects: createFakeAudioEffects(),
     fileStore: createFakeFileStore(scheduler),
+    bluetoothSerial: createFakeBluetoothSerial(scheduler),
+    homeWidget: createFakeHomeWidget(),
     httpClient: createFakeHttpClient(),
     keyboardInput: createFakeKeyboardInput(),
     keyValueStore: createFakeKeyValueStore(),
+    mediaLibrary: createFakeMediaLibrary(),
     networkMonitor: createFakeNetworkMonitor(),
     radioDirectory: createFakeRadioDirectory(scheduler),
     ringtoneAdapter: createFakeRingtoneAdapter(),
