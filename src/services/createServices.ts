@@ -2,7 +2,11 @@ import type { PlatformAdapters } from '../platform/PlatformAdapters';
 import type { SystemInfo } from '../platform/SystemInfo';
 import type { SystemUi } from '../platform/SystemUi';
 import { createKeyboardService, type KeyboardService } from './keyboard/createKeyboardService';
+import { createLibraryService } from './library/createLibraryService';
+import type { LibraryService } from './library/LibraryService';
 import { createNoticeService, type NoticeService } from './notices/createNoticeService';
+import { createPlaylistService } from './playlists/createPlaylistService';
+import type { PlaylistService } from './playlists/PlaylistService';
 import { createRadioService } from './radio/createRadioService';
 import type { RadioService } from './radio/RadioService';
 import { createSettingsService, type SettingsService } from './settings/createSettingsService';
@@ -14,7 +18,9 @@ export interface Services {
   /** Resolves when every service has restored its stored state. */
   restoration: Promise<void>;
   keyboard: KeyboardService;
+  library: LibraryService;
   notices: NoticeService;
+  playlists: PlaylistService;
   radio: RadioService;
   settings: SettingsService;
   storage: StorageService;
@@ -28,18 +34,25 @@ export function createServices(platform: PlatformAdapters): Services {
   const notices = createNoticeService();
   const storage = createStorageService({ ...platform, notices });
   const settings = createSettingsService({ ...platform, storage });
+  const library = createLibraryService({ ...platform, storage, settings, notices });
+  const playlists = createPlaylistService({ ...platform, storage, library, notices });
   const radio = createRadioService({ ...platform, storage, notices });
   const volume = createVolumeService(platform);
 
   async function restoreServices(): Promise<void> {
     await settings.restoreState();
+    await library.restoreState();
+    await playlists.restoreState();
     await radio.restoreState();
+    library.enableScanning();
   }
 
   return {
     restoration: restoreServices(),
     keyboard: createKeyboardService(platform),
+    library,
     notices,
+    playlists,
     radio,
     settings,
     storage,

@@ -2,6 +2,7 @@ import { parsePlaylistFile } from '../../lib/parsePlaylistFile';
 import { createUniqueName } from '../../lib/validateName';
 import type { FileStore } from '../../platform/FileStore';
 import type { Scheduler } from '../../platform/Scheduler';
+import { removeExtension } from '../library/fileNames';
 import { getBaseName, getParentPath, parseLibraryId } from '../library/libraryIds';
 import type { LibraryService } from '../library/LibraryService';
 import type { NoticeService } from '../notices/createNoticeService';
@@ -93,9 +94,7 @@ export function createM3uCommands(dependencies: Dependencies): M3uCommands {
     });
     if (trackIds.length === 0) return { entryCount, unmatchedEntries };
 
-    const fileStem = getBaseName(path)
-      .replace(/\.[^.]*$/, '')
-      .trim();
+    const fileStem = removeExtension(getBaseName(path)).trim();
     const name = parseM3uName(text) || fileStem || fallbackName;
     const existingNames = repository.getPlaylists().map((playlist) => playlist.name);
     const { playlist, error } = insertPlaylist(createUniqueName(name, existingNames), trackIds);
