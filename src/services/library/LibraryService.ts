@@ -64,6 +64,7 @@ export interface LibraryService {
   store: StoreApi<LibraryState>;
   /** Reads the stored tracks, the permission and the mounted volumes. Does not scan. */
   restoreState(): Promise<void>;
+  waitUntilRestored(): Promise<void>;
   /** Call once every service has restored, since a scan moves and prunes referenced tracks. */
   enableScanning(): void;
   /** Shows the permission dialog, or the system settings when the permission is blocked. */

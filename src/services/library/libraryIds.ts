@@ -25,3 +25,9 @@ export function parseLibraryId(id: string): { volumeId: string; relativePath: st
 export function isExternalTrackId(trackId: string): boolean {
   return trackId.startsWith(`${EXTERNAL_VOLUME_ID}/`);
 }
+
+/** The path under which the device's primary user sees the file. */
+export function getAbsolutePath(trackId: string): string {
+  const { volumeId, relativePath } = parseLibraryId(trackId);
+  return joinPath(`/storage/${volumeId === 'internal' ? 'emulated/0' : volumeId}`, relativePath);
+}
