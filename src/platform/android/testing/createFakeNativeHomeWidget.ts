@@ -1,0 +1,3 @@
+export function createFakeNativeHomeWidget() {
+  return { writeSnapshot: jest.fn(async () => undefined) };
+}
