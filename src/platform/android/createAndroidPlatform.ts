@@ -5,8 +5,10 @@ import type { PlatformAdapters } from '../PlatformAdapters';
 import { createAndroidAppLifecycle } from './createAndroidAppLifecycle';
 import { createAndroidAudioEffects } from './createAndroidAudioEffects';
 import { createAndroidAudioPlayer } from './createAndroidAudioPlayer';
+import { createAndroidBluetoothSerial } from './createAndroidBluetoothSerial';
 import { createAndroidExternalFileSource } from './createAndroidExternalFileSource';
 import { createAndroidFileStore } from './createAndroidFileStore';
+import { createAndroidHomeWidget } from './createAndroidHomeWidget';
 import { createAndroidHttpClient } from './createAndroidHttpClient';
 import { createAndroidKeyboardInput } from './createAndroidKeyboardInput';
 import { createAndroidKeyValueStore } from './createAndroidKeyValueStore';
@@ -30,8 +32,10 @@ export function createAndroidPlatform(): PlatformAdapters {
     appLifecycle: createAndroidAppLifecycle(),
     audioEffects: createAndroidAudioEffects(),
     audioPlayer: createAndroidAudioPlayer(),
+    bluetoothSerial: createAndroidBluetoothSerial(),
     externalFileSource: createAndroidExternalFileSource(),
     fileStore,
+    homeWidget: createAndroidHomeWidget(),
     httpClient,
     keyboardInput: createAndroidKeyboardInput(),
     keyValueStore: createAndroidKeyValueStore(),
