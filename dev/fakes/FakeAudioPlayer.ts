@@ -47,6 +47,6 @@ export interface FakeAudioPlayer extends AudioPlayer {
   interruptActiveItem(fault: UriFault): void;
   /** Delivers each later `statusChanged` event after `delayMs`, `repeatCount` times. */
   setStatusEventFault(fault: { delayMs: number; repeatCount: number }): void;
-  /** Makes the next native call reject. */
-  failNextCall(): void;
+  /** Makes the next `callCount` native calls reject. */
+  failNextCalls(callCount: number): void;
 }

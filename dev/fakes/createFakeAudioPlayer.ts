@@ -45,7 +45,7 @@ export function createFakeAudioPlayer({ scheduler, getDurationMs }: Options): Fa
   let isDucked = false;
   let isInitialized = false;
   let isWakeLockHeld = false;
-  let shouldFailNextCall = false;
+  let pendingFailureCount = 0;
 
   const engine = createFakeMediaEngine({
     scheduler,
@@ -85,9 +85,9 @@ export function createFakeAudioPlayer({ scheduler, getDurationMs }: Options): Fa
   /** Runs `operation` asynchronously, as a call across the bridge does. */
   async function callNative<Result>(operation: () => Result): Promise<Result> {
     await Promise.resolve();
-    if (shouldFailNextCall) {
-      shouldFailNextCall = false;
-      throw new Error('The native call was rejected by failNextCall');
+    if (pendingFailureCount > 0) {
+      pendingFailureCount -= 1;
+      throw new Error('The native call was rejected by failNextCalls');
     }
     if (!isInitialized) {
       isInitialized = true;
@@ -153,6 +153,6 @@ export function createFakeAudioPlayer({ scheduler, getDurationMs }: Options): Fa
     setUriFault: (uri, fault) => void (fault ? uriFaults.set(uri, fault) : uriFaults.delete(uri)),
     interruptActiveItem: engine.interruptActiveItem,
     setStatusEventFault: (fault) => void (statusEventFault = fault),
-    failNextCall: () => void (shouldFailNextCall = true),
+    failNextCalls: (callCount) => void (pendingFailureCount = callCount),
   };
 }

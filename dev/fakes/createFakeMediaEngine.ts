@@ -89,10 +89,6 @@ export function createFakeMediaEngine(dependencies: Dependencies): FakeMediaEngi
     });
   }
 
-  function prepareIfInactive(): void {
-    if (sourceState === 'idle' || sourceState === 'error') prepareActiveItem();
-  }
-
   return {
     getItems: () => items,
     getActiveItem: () => items[activeIndex],
@@ -108,11 +104,7 @@ export function createFakeMediaEngine(dependencies: Dependencies): FakeMediaEngi
         items = [...newItems];
         activateIndex(0);
       }),
-    appendItem: (item) =>
-      applyChange(() => {
-        items.push(item);
-        prepareIfInactive();
-      }),
+    appendItem: (item) => applyChange(() => items.push(item)),
     removeItem(index) {
       if (!items[index]) throw new RangeError(`index=${index} exceeds itemCount=${items.length}`);
       applyChange(() => {
@@ -131,7 +123,7 @@ export function createFakeMediaEngine(dependencies: Dependencies): FakeMediaEngi
     setPlayWhenReady: (value) =>
       applyChange(() => {
         playWhenReady = value;
-        if (value) prepareIfInactive();
+        if (value && (sourceState === 'idle' || sourceState === 'error')) prepareActiveItem();
       }),
     seekTo: (positionMs) =>
       applyChange(() => {

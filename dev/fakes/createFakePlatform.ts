@@ -50,17 +50,25 @@ export interface FakePlatform<Clock extends Scheduler = FakeScheduler> extends P
 }
 
 /** Tests pass a fake `scheduler`; the preview passes one that runs in real time. */
-export function createFakePlatform<Clock extends Scheduler>(scheduler: Clock): FakePlatform<Clock> {
+export function createFakePlatform<Clock extends Scheduler>(
+  scheduler: Clock,
+  mediaLibrary = createFakeMediaLibrary(),
+): FakePlatform<Clock> {
   return {
     appLifecycle: createFakeAppLifecycle(),
     audioEffects: createFakeAudioEffects(),
+    audioPlayer: createFakeAudioPlayer({
+      scheduler,
+      getDurationMs: (uri) => mediaLibrary.findFileByUri(uri)?.durationMs,
+    }),
+    externalFileSource: createFakeExternalFileSource(),
     fileStore: createFakeFileStore(scheduler),
     bluetoothSerial: createFakeBluetoothSerial(scheduler),
     homeWidget: createFakeHomeWidget(),
     httpClient: createFakeHttpClient(),
     keyboardInput: createFakeKeyboardInput(),
     keyValueStore: createFakeKeyValueStore(),
-    mediaLibrary: createFakeMediaLibrary(),
+    mediaLibrary,
     networkMonitor: createFakeNetworkMonitor(),
     radioDirectory: createFakeRadioDirectory(scheduler),
     ringtoneAdapter: createFakeRingtoneAdapter(),

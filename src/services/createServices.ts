@@ -7,8 +7,11 @@ import type { LibraryService } from './library/LibraryService';
 import { createNoticeService, type NoticeService } from './notices/createNoticeService';
 import { createPlaylistService } from './playlists/createPlaylistService';
 import type { PlaylistService } from './playlists/PlaylistService';
+import { createPlaybackService } from './playback/createPlaybackService';
+import type { PlaybackService } from './playback/PlaybackService';
 import { createRadioService } from './radio/createRadioService';
 import type { RadioService } from './radio/RadioService';
+import { resolveStreamUrl } from './radio/resolveStreamUrl';
 import { createSettingsService, type SettingsService } from './settings/createSettingsService';
 import { createStorageService } from './storage/createStorageService';
 import type { StorageService } from './storage/StorageService';
@@ -21,6 +24,7 @@ export interface Services {
   library: LibraryService;
   notices: NoticeService;
   playlists: PlaylistService;
+  playback: PlaybackService;
   radio: RadioService;
   settings: SettingsService;
   storage: StorageService;
@@ -37,13 +41,29 @@ export function createServices(platform: PlatformAdapters): Services {
   const library = createLibraryService({ ...platform, storage, settings, notices });
   const playlists = createPlaylistService({ ...platform, storage, library, notices });
   const radio = createRadioService({ ...platform, storage, notices });
+  const playback = createPlaybackService({
+    ...platform,
+    storage,
+    settings,
+    notices,
+    library,
+    resolveStream: (streamUrl, signal) => resolveStreamUrl(platform.httpClient, streamUrl, signal),
+    getRandom: Math.random,
+  });
   const volume = createVolumeService(platform);
+
+  radio.addCustomStationListener((event) =>
+    event.type === 'edited'
+      ? playback.updateStation(event.station)
+      : playback.removeStation(event.stationId),
+  );
 
   async function restoreServices(): Promise<void> {
     await settings.restoreState();
     await library.restoreState();
     await playlists.restoreState();
     await radio.restoreState();
+    await playback.restoreState();
     library.enableScanning();
   }
 
@@ -53,6 +73,7 @@ export function createServices(platform: PlatformAdapters): Services {
     library,
     notices,
     playlists,
+    playback,
     radio,
     settings,
     storage,

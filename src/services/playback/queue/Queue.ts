@@ -1,4 +1,3 @@
-import type { Track } from '../../library/Track';
 import type { Station } from '../../radio/Station';
 
 export const MAX_QUEUE_LENGTH = 200_000;
@@ -6,9 +5,7 @@ export const MAX_QUEUE_LENGTH = 200_000;
 /** `id` identifies the item within the queue, since a track can appear twice. */
 export type QueueItem =
   | { id: number; kind: 'track'; trackId: string }
-  | { id: number; kind: 'station'; station: Station }
-  /** A file that another app opened. It is not in the library, so the item holds its track. */
-  | { id: number; kind: 'external'; uri: string; track: Track };
+  | { id: number; kind: 'station'; station: Station };
 
 export const QUEUE_SOURCE_KINDS = [
   'directory',
