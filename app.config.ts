@@ -1,6 +1,3 @@
-// Lets this file import the TypeScript config plugins.
-import 'tsx/cjs';
-
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
@@ -59,7 +56,7 @@ const config: ExpoConfig = {
     shoutcastKey: process.env.FOLDTONE_SHOUTCAST_KEY,
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     // No supportedLocales: it adds a language picker to Android's settings, which the app's own
     // language setting would override.
     'expo-localization',

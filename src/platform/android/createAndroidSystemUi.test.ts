@@ -1,4 +1,10 @@
-import { processColor } from 'react-native';
+import { DeviceEventEmitter, NativeModules, processColor } from 'react-native';
+
+jest.unmock('react-native/Libraries/Components/AccessibilityInfo/AccessibilityInfo');
+
+NativeModules.AccessibilityInfo = {
+  getRecommendedTimeoutMillis: (timeoutMs, callback) => callback(Math.max(timeoutMs, 30_000)),
+};
 
 const nativeModules = {
   ExpoHaptics: { performHapticsAsync: jest.fn(async () => undefined) },
@@ -47,4 +53,19 @@ test('performHapticFeedback uses view feedback, which needs no VIBRATE permissio
   createAndroidSystemUi().performHapticFeedback();
 
   expect(ExpoHaptics.performHapticsAsync).toHaveBeenCalledWith('context-click');
+});
+
+test('getAccessibilityTimeoutMs returns the longer timeout that the system recommends', async () => {
+  await expect(createAndroidSystemUi().getAccessibilityTimeoutMs(4000)).resolves.toBe(30_000);
+});
+
+test('Back reaches only the most recent listener that is still subscribed', () => {
+  const systemUi = createAndroidSystemUi();
+  const listeners = [jest.fn(), jest.fn(), jest.fn()];
+  const unsubscribeLast = listeners.map(systemUi.addBackListener).at(-1);
+
+  unsubscribeLast();
+  DeviceEventEmitter.emit('hardwareBackPress', {});
+
+  expect(listeners.map((listener) => listener.mock.calls.length)).toEqual([0, 1, 0]);
 });

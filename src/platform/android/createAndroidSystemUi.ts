@@ -2,6 +2,7 @@ import { AndroidHaptics, performAndroidHapticsAsync } from 'expo-haptics';
 import { NavigationBar } from 'expo-navigation-bar';
 import * as SplashScreen from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
+import { AccessibilityInfo, BackHandler } from 'react-native';
 
 import type { SystemUi } from '../SystemUi';
 
@@ -22,6 +23,15 @@ export function createAndroidSystemUi(): SystemUi {
     },
     performHapticFeedback() {
       performAndroidHapticsAsync(AndroidHaptics.Context_Click).catch(ignoreRejection);
+    },
+    getAccessibilityTimeoutMs: (timeoutMs) =>
+      AccessibilityInfo.getRecommendedTimeoutMillis(timeoutMs),
+    addBackListener(listener) {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        listener();
+        return true;
+      });
+      return () => subscription.remove();
     },
   };
 }

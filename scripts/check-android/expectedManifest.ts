@@ -1,0 +1,78 @@
+/** The permissions that the app's modules and linked libraries declare and that it keeps. */
+export const REQUESTED_PERMISSIONS = [
+  'ACCESS_NETWORK_STATE',
+  'ACCESS_WIFI_STATE',
+  'BLUETOOTH',
+  'BLUETOOTH_CONNECT',
+  'FOREGROUND_SERVICE',
+  'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+  'INTERNET',
+  'READ_EXTERNAL_STORAGE',
+  'READ_MEDIA_AUDIO',
+  'WAKE_LOCK',
+  'WRITE_SETTINGS',
+];
+
+export const BLOCKED_PERMISSIONS = [
+  'ACCESS_FINE_LOCATION',
+  'BLUETOOTH_ADMIN',
+  'BLUETOOTH_SCAN',
+  'RECORD_AUDIO',
+  'SYSTEM_ALERT_WINDOW',
+  'VIBRATE',
+  'WRITE_EXTERNAL_STORAGE',
+];
+
+/** The app manifest that prebuild generates, in the form of `flattenManifest`. */
+export const EXPECTED_MANIFEST_ENTRIES = [
+  ...BLOCKED_PERMISSIONS.map(
+    (name) => `uses-permission[android.permission.${name}] tools:node=remove`,
+  ),
+  'uses-permission[android.permission.INTERNET]',
+  'uses-permission[android.permission.READ_EXTERNAL_STORAGE] maxSdkVersion=32',
+  'uses-permission[android.permission.READ_EXTERNAL_STORAGE] tools:replace=android:maxSdkVersion',
+  'uses-feature[android.hardware.bluetooth] required=false',
+  'uses-feature[android.hardware.microphone] required=false',
+  'uses-feature[android.hardware.touchscreen] required=false',
+  'uses-feature[android.hardware.wifi] required=false',
+  'queries > intent > action[android.intent.action.VIEW]',
+  'queries > intent > category[android.intent.category.BROWSABLE]',
+  'queries > intent > data scheme=https',
+  'application[.MainApplication] label=@string/app_name',
+  'application[.MainApplication] icon=@mipmap/ic_launcher',
+  'application[.MainApplication] roundIcon=@mipmap/ic_launcher_round',
+  'application[.MainApplication] allowBackup=false',
+  'application[.MainApplication] theme=@style/AppTheme',
+  'application[.MainApplication] supportsRtl=true',
+  'application[.MainApplication] enableOnBackInvokedCallback=false',
+  'application[.MainApplication] usesCleartextTraffic=true',
+  '.MainApplication > meta-data[expo.modules.updates.ENABLED] value=false',
+  '.MainApplication > meta-data[expo.modules.updates.ENABLE_BSDIFF_PATCH_SUPPORT] value=true',
+  '.MainApplication > meta-data[expo.modules.updates.EXPO_UPDATES_CHECK_ON_LAUNCH] value=ALWAYS',
+  '.MainApplication > meta-data[expo.modules.updates.EXPO_UPDATES_LAUNCH_WAIT_MS] value=0',
+  '.MainApplication > activity[.MainActivity] configChanges=keyboard|keyboardHidden|orientation|screenSize|screenLayout|uiMode|smallestScreenSize|assetsPaths|navigation|locale|layoutDirection',
+  '.MainApplication > activity[.MainActivity] launchMode=singleTask',
+  '.MainApplication > activity[.MainActivity] windowSoftInputMode=adjustResize',
+  '.MainApplication > activity[.MainActivity] theme=@style/Theme.App.SplashScreen',
+  '.MainApplication > activity[.MainActivity] exported=true',
+  '.MainApplication > activity[.MainActivity] screenOrientation=unspecified',
+  '.MainApplication > activity[.MainActivity] resizeableActivity=true',
+  '.MainActivity > intent-filter > action[android.intent.action.MAIN]',
+  '.MainActivity > intent-filter > category[android.intent.category.LAUNCHER]',
+  '.MainActivity > intent-filter > action[android.intent.action.VIEW]',
+  '.MainActivity > intent-filter > category[android.intent.category.DEFAULT]',
+  '.MainActivity > intent-filter > category[android.intent.category.BROWSABLE]',
+  '.MainActivity > intent-filter > data scheme=foldtone',
+  '.MainActivity > intent-filter > data scheme=exp+foldtone',
+  '.MainActivity > intent-filter data-generated=true',
+  '.MainActivity > intent-filter > data scheme=content',
+  '.MainActivity > intent-filter > data scheme=file',
+  '.MainActivity > intent-filter > data mimeType=audio/*',
+  '.MainActivity > intent-filter > data mimeType=application/ogg',
+];
+
+export const EXPECTED_GRADLE_PROPERTIES = [
+  'AsyncStorage_db_size_in_MB=128',
+  'disableAudioapiFFmpeg=true',
+  'disableAudioapiStaticExternalLibs=true',
+];
