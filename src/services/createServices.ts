@@ -1,6 +1,8 @@
 import type { PlatformAdapters } from '../platform/PlatformAdapters';
 import type { SystemInfo } from '../platform/SystemInfo';
 import type { SystemUi } from '../platform/SystemUi';
+import type { BoardService } from './board/BoardService';
+import { createBoardService } from './board/createBoardService';
 import { createKeyboardService, type KeyboardService } from './keyboard/createKeyboardService';
 import { createLibraryService } from './library/createLibraryService';
 import type { LibraryService } from './library/LibraryService';
@@ -13,13 +15,17 @@ import { createRadioService } from './radio/createRadioService';
 import type { RadioService } from './radio/RadioService';
 import { resolveStreamUrl } from './radio/resolveStreamUrl';
 import { createSettingsService, type SettingsService } from './settings/createSettingsService';
+import { createSpectrumService } from './spectrum/createSpectrumService';
+import type { SpectrumService } from './spectrum/SpectrumService';
 import { createStorageService } from './storage/createStorageService';
 import type { StorageService } from './storage/StorageService';
 import { createVolumeService, type VolumeService } from './volume/createVolumeService';
+import { createWidgetService } from './widget/createWidgetService';
 
 export interface Services {
   /** Resolves when every service has restored its stored state. */
   restoration: Promise<void>;
+  board: BoardService;
   keyboard: KeyboardService;
   library: LibraryService;
   notices: NoticeService;
@@ -27,6 +33,7 @@ export interface Services {
   playback: PlaybackService;
   radio: RadioService;
   settings: SettingsService;
+  spectrum: SpectrumService;
   storage: StorageService;
   systemInfo: SystemInfo;
   systemUi: SystemUi;
@@ -50,7 +57,10 @@ export function createServices(platform: PlatformAdapters): Services {
     resolveStream: (streamUrl, signal) => resolveStreamUrl(platform.httpClient, streamUrl, signal),
     getRandom: Math.random,
   });
+  const spectrum = createSpectrumService({ ...platform, playback });
   const volume = createVolumeService(platform);
+  const board = createBoardService({ ...platform, storage, playback, spectrum, volume });
+  const widget = createWidgetService({ ...platform, settings, library, playback });
 
   radio.addCustomStationListener((event) =>
     event.type === 'edited'
@@ -64,11 +74,14 @@ export function createServices(platform: PlatformAdapters): Services {
     await playlists.restoreState();
     await radio.restoreState();
     await playback.restoreState();
+    await board.restoreState();
+    widget.startUpdates();
     library.enableScanning();
   }
 
   return {
     restoration: restoreServices(),
+    board,
     keyboard: createKeyboardService(platform),
     library,
     notices,
@@ -76,6 +89,7 @@ export function createServices(platform: PlatformAdapters): Services {
     playback,
     radio,
     settings,
+    spectrum,
     storage,
     systemInfo: platform.systemInfo,
     systemUi: platform.systemUi,
