@@ -3,6 +3,8 @@ import type { SystemInfo } from '../platform/SystemInfo';
 import type { SystemUi } from '../platform/SystemUi';
 import type { BoardService } from './board/BoardService';
 import { createBoardService } from './board/createBoardService';
+import { createEffectsService } from './effects/createEffectsService';
+import type { EffectsService } from './effects/EffectsService';
 import { createKeyboardService, type KeyboardService } from './keyboard/createKeyboardService';
 import { createLibraryService } from './library/createLibraryService';
 import type { LibraryService } from './library/LibraryService';
@@ -14,9 +16,12 @@ import type { PlaybackService } from './playback/PlaybackService';
 import { createRadioService } from './radio/createRadioService';
 import type { RadioService } from './radio/RadioService';
 import { resolveStreamUrl } from './radio/resolveStreamUrl';
+import { createRingtoneService, type RingtoneService } from './ringtone/createRingtoneService';
 import { createSettingsService, type SettingsService } from './settings/createSettingsService';
 import { createSpectrumService } from './spectrum/createSpectrumService';
 import type { SpectrumService } from './spectrum/SpectrumService';
+import { createSleepTimerService } from './sleep-timer/createSleepTimerService';
+import type { SleepTimerService } from './sleep-timer/SleepTimerService';
 import { createStorageService } from './storage/createStorageService';
 import type { StorageService } from './storage/StorageService';
 import { createVolumeService, type VolumeService } from './volume/createVolumeService';
@@ -26,13 +31,16 @@ export interface Services {
   /** Resolves when every service has restored its stored state. */
   restoration: Promise<void>;
   board: BoardService;
+  effects: EffectsService;
   keyboard: KeyboardService;
   library: LibraryService;
   notices: NoticeService;
   playlists: PlaylistService;
   playback: PlaybackService;
   radio: RadioService;
+  ringtone: RingtoneService;
   settings: SettingsService;
+  sleepTimer: SleepTimerService;
   spectrum: SpectrumService;
   storage: StorageService;
   systemInfo: SystemInfo;
@@ -58,6 +66,8 @@ export function createServices(platform: PlatformAdapters): Services {
     getRandom: Math.random,
   });
   const spectrum = createSpectrumService({ ...platform, playback });
+  const effects = createEffectsService({ ...platform, storage, notices, playback });
+  const sleepTimer = createSleepTimerService({ ...platform, storage, settings, notices, playback });
   const volume = createVolumeService(platform);
   const board = createBoardService({ ...platform, storage, playback, spectrum, volume });
   const widget = createWidgetService({ ...platform, settings, library, playback });
@@ -74,6 +84,8 @@ export function createServices(platform: PlatformAdapters): Services {
     await playlists.restoreState();
     await radio.restoreState();
     await playback.restoreState();
+    await sleepTimer.restoreState();
+    await effects.restoreState();
     await board.restoreState();
     widget.startUpdates();
     library.enableScanning();
@@ -82,6 +94,7 @@ export function createServices(platform: PlatformAdapters): Services {
   return {
     restoration: restoreServices(),
     board,
+    effects,
     keyboard: createKeyboardService(platform),
     library,
     notices,
