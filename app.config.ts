@@ -85,6 +85,7 @@ const config: ExpoConfig = {
     ],
     './plugins/withLargeScreenSupport.ts',
     './plugins/withNotificationIcon.ts',
+    './plugins/withStaleIntentReset.ts',
     ['./plugins/withStorageLimit.ts', { limitMegabytes: 128 }],
   ],
 };
