@@ -1,0 +1,54 @@
+import { type ReactNode, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { Button } from '../../../components/Button';
+import { useServices } from '../../../components/ServicesContext';
+import { useTranslator } from '../../../components/useTranslator';
+import { formatClockDuration } from '../../../lib/formatClockDuration';
+import { SleepTimerSheet } from './SleepTimerSheet';
+import { formatSpokenCountdown } from '../formatSpokenCountdown';
+
+export function SleepTimerChip(): ReactNode {
+  const [isSheetOpen, setSheetOpen] = useState(false);
+  return (
+    <>
+      <CountdownButton onPress={() => setSheetOpen(true)} />
+      {isSheetOpen && <SleepTimerSheet onClose={() => setSheetOpen(false)} />}
+    </>
+  );
+}
+
+function CountdownButton({ onPress }: { onPress: () => void }): ReactNode {
+  const { phase, remainingMs } = useStore(useServices().sleepTimer.store);
+  const translator = useTranslator();
+  const { translate } = translator;
+  const title = translate('sleepTimer.title');
+
+  function getTexts(): { text: string; label: string } {
+    switch (phase) {
+      case 'inactive':
+        return { text: translate('sleepTimer.chip'), label: title };
+      case 'awaitingTrackEnd':
+        return {
+          text: translate('sleepTimer.lastTrack'),
+          label: `${title}, ${translate('sleepTimer.stopsAfterThisTrack')}`,
+        };
+      case 'countingDown':
+      case 'fadingOut':
+        return {
+          text: formatClockDuration(remainingMs),
+          label: `${title}, ${formatSpokenCountdown(remainingMs, translator)}`,
+        };
+    }
+  }
+
+  return (
+    <Button
+      isCompact
+      icon={phase === 'inactive' ? 'moon-outline' : 'moon'}
+      variant={phase === 'inactive' ? 'tonal' : 'accent'}
+      {...getTexts()}
+      onPress={onPress}
+    />
+  );
+}
