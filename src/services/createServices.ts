@@ -101,6 +101,7 @@ export function createServices(platform: PlatformAdapters): Services {
     playlists,
     playback,
     radio,
+    ringtone: createRingtoneService({ ...platform, library, notices }),
     settings,
     spectrum,
     storage,
