@@ -103,6 +103,7 @@ export function createServices(platform: PlatformAdapters): Services {
     radio,
     ringtone: createRingtoneService({ ...platform, library, notices }),
     settings,
+    sleepTimer,
     spectrum,
     storage,
     systemInfo: platform.systemInfo,
