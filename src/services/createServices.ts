@@ -1,6 +1,7 @@
 import type { PlatformAdapters } from '../platform/PlatformAdapters';
 import type { SystemInfo } from '../platform/SystemInfo';
 import type { SystemUi } from '../platform/SystemUi';
+import { type BackupService, createBackupService } from './backup/createBackupService';
 import type { BoardService } from './board/BoardService';
 import { createBoardService } from './board/createBoardService';
 import { createEffectsService } from './effects/createEffectsService';
@@ -30,6 +31,7 @@ import { createWidgetService } from './widget/createWidgetService';
 export interface Services {
   /** Resolves when every service has restored its stored state. */
   restoration: Promise<void>;
+  backup: BackupService;
   board: BoardService;
   effects: EffectsService;
   keyboard: KeyboardService;
@@ -91,8 +93,10 @@ export function createServices(platform: PlatformAdapters): Services {
     library.enableScanning();
   }
 
+  const restoration = restoreServices();
   return {
-    restoration: restoreServices(),
+    restoration,
+    backup: createBackupService({ ...platform, effects, playlists, radio, settings, restoration }),
     board,
     effects,
     keyboard: createKeyboardService(platform),

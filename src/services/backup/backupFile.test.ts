@@ -15,6 +15,11 @@ it.each([
   expect(parseBackup(variant)).toEqual({ backup });
 });
 
+it('parseBackup reads a backup whose date is not ISO 8601, without the date', () => {
+  const variant = text.replace(backup.createdAt, '10/01/2027');
+  expect(parseBackup(variant)).toEqual({ backup: { ...backup, createdAt: undefined } });
+});
+
 it('parseBackup reads a name that holds U+FFFD', () => {
   const garbled = createBackup({ playlists: [{ name: 'Caf\uFFFD', trackIds: [] }] });
   expect(parseBackup(formatBackup(garbled))).toEqual({ backup: garbled });
@@ -31,6 +36,7 @@ it.each([
 });
 
 it.each([
+  ['formatVersion', text.replace('"formatVersion": 1', '"formatVersion": null')],
   ['playlists.0.name', text.replace('Café', ' ')],
   ['playlists.0.trackIds.0', text.replace('internal/Music/a.mp3', 'a.mp3')],
   ['stations', text.replace('https://example.test/', 'file:///data/a')],

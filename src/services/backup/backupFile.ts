@@ -9,10 +9,11 @@ export const MAX_BACKUP_FILE_MB = 64;
 const FORMAT_NAME = 'foldtone-backup';
 const FORMAT_VERSION = 1;
 
-const headerSchema = z.object({ format: z.literal(FORMAT_NAME), formatVersion: z.int().min(1) });
+const headerSchema = z.object({ format: z.literal(FORMAT_NAME), formatVersion: z.unknown() });
 
 const backupSchema = z.object({
-  createdAt: z.iso.datetime({ offset: true }),
+  /** Only shown in the preview, so an unreadable date does not block the restore. */
+  createdAt: z.iso.datetime({ offset: true }).optional().catch(undefined),
   playlists: playlistBackupSchema,
   stations: radioBackupSchema,
   presets: z.array(effectsPresetSchema).max(MAX_PRESET_COUNT),
@@ -46,7 +47,10 @@ export function parseBackup(text: string): { backup: Backup } | BackupParseFailu
 
   const header = headerSchema.safeParse(value);
   if (!header.success) return { error: 'notBackup' };
-  if (header.data.formatVersion > FORMAT_VERSION) return { error: 'newerVersion' };
+  const formatVersion = Number(header.data.formatVersion);
+  if (formatVersion > FORMAT_VERSION) return { error: 'newerVersion' };
+  if (formatVersion !== FORMAT_VERSION)
+    return { error: 'invalidField', fieldPath: 'formatVersion' };
 
   const result = backupSchema.safeParse(value);
   if (result.success) return { backup: result.data };

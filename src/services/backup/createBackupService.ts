@@ -39,7 +39,7 @@ interface Dependencies {
   scheduler: Scheduler;
   settings: SettingsService;
   /** Resolves when the services above have restored their stored state. */
-  waitUntilRestored(): Promise<void>;
+  restoration: Promise<void>;
 }
 
 /** The backup's choices win; hidden directories and sort orders of both are kept. */
@@ -60,7 +60,7 @@ function formatFileName(date: Date): string {
 }
 
 export function createBackupService(dependencies: Dependencies): BackupService {
-  const { effects, fileStore, playlists, radio, scheduler, settings } = dependencies;
+  const { effects, fileStore, playlists, radio, restoration, scheduler, settings } = dependencies;
 
   function areRecordsAvailable(): boolean {
     return (
@@ -83,7 +83,7 @@ export function createBackupService(dependencies: Dependencies): BackupService {
 
   return {
     async exportBackup() {
-      await dependencies.waitUntilRestored();
+      await restoration;
       if (!areRecordsAvailable()) return 'unavailable';
       const date = new Date(scheduler.getTimeMs());
       const text = formatBackup({
@@ -107,7 +107,7 @@ export function createBackupService(dependencies: Dependencies): BackupService {
     },
 
     async restoreBackup(backup) {
-      await dependencies.waitUntilRestored();
+      await restoration;
       if (!areRecordsAvailable()) return 'unavailable';
       const resolvedPlaylists = await playlists.resolveBackupData(backup.playlists);
 
