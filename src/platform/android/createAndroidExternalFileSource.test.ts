@@ -15,10 +15,15 @@ const listener = jest.fn();
 let intentData;
 let unsubscribe;
 
-globalThis.expo.modules.ExpoLinking = {
+const ExpoLinking = {
   getLinkingURL: () => intentData,
   clearInitialURL: () => (intentData = null),
 };
+// jest-expo would prefer the fake that expo-linking ships to one in `expo.modules`.
+const expoModulesCore = jest.requireMock('expo-modules-core');
+const { requireNativeModule } = expoModulesCore;
+expoModulesCore.requireNativeModule = (name) =>
+  name === 'ExpoLinking' ? ExpoLinking : requireNativeModule(name);
 const { createAndroidExternalFileSource } = jest.requireActual('./createAndroidExternalFileSource');
 
 function subscribeWithIntentData(data) {

@@ -38,8 +38,14 @@ export function createStation(name: string) {
 /** Creates the real services on a fake platform without waiting for the restore. */
 export function createPlaybackFixture(mediaLibrary, storedValues = new Map<string, string>()) {
   const scheduler = createFakeScheduler();
+  const subscriptions = [];
+  const processMediaLibrary = {
+    ...mediaLibrary,
+    addVolumeListener: (listener) => subscriptions.push(mediaLibrary.addVolumeListener(listener)),
+    addIndexListener: (listener) => subscriptions.push(mediaLibrary.addIndexListener(listener)),
+  };
   const platform = {
-    ...createFakePlatform(scheduler, mediaLibrary),
+    ...createFakePlatform(scheduler, processMediaLibrary),
     keyValueStore: createFakeKeyValueStore(storedValues),
   };
   const services = createServices(platform);
@@ -86,9 +92,11 @@ export function createPlaybackFixture(mediaLibrary, storedValues = new Map<strin
       fixture.getNotice().action.onPress();
       await settle();
     },
-    /** A new process that holds only what has been stored so far. Its restore is still running. */
-    startNewProcess: () =>
-      createPlaybackFixture(mediaLibrary, new Map(platform.keyValueStore.values)),
+    /** Ends this process. The new one holds only what was stored, and its restore is still running. */
+    startNewProcess() {
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      return createPlaybackFixture(mediaLibrary, new Map(platform.keyValueStore.values));
+    },
     async restartApp() {
       await settle();
       const restarted = fixture.startNewProcess();
