@@ -1,6 +1,5 @@
 import type { Translator } from '../../i18n/Translator';
-
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from '../../services/sleep-timer/SleepTimer';
 
 /** Rounds up to whole minutes, since a screen reader repeats a focused label when it changes. */
 export function formatSpokenCountdown(remainingMs: number, translator: Translator): string {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+export const MINUTE_MS = 60_000;
 export const SLEEP_MINUTES_RANGE = { minimum: 1, maximum: 720 };
 
 export const sleepMinutesSchema = z

@@ -9,12 +9,16 @@ import type { PlaybackService, SleepCommands } from '../playback/PlaybackService
 import type { SettingsService } from '../settings/createSettingsService';
 import type { StorageService } from '../storage/StorageService';
 import { getNextOccurrenceMs } from './getNextOccurrenceMs';
-import { sleepMinutesSchema, type SleepTimer, sleepTimerRecordSchema } from './SleepTimer';
+import {
+  MINUTE_MS,
+  sleepMinutesSchema,
+  type SleepTimer,
+  sleepTimerRecordSchema,
+} from './SleepTimer';
 import type { SleepTimerPhase, SleepTimerService, SleepTimerState } from './SleepTimerService';
 
 const FADE_OUT_MS = 3000;
 const SECOND_MS = 1000;
-const MINUTE_MS = 60_000;
 const SUGGESTED_DURATION_MS = 30 * MINUTE_MS;
 
 interface Dependencies {

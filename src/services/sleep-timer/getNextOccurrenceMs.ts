@@ -1,6 +1,5 @@
 import type { TimeOfDay } from '../../platform/TimePicker';
-
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from './SleepTimer';
 
 /**
  * Returns the first instant after `nowMs` at which the local clock reads `time`. A time that a

@@ -55,7 +55,6 @@ export function EqualizerBand(props: EqualizerBandProps): ReactNode {
     .runOnJS(true)
     .onEnd(({ y }, isSuccessful) => isSuccessful && commitLevel(getLevelAtY(y, layout)));
   const pan = Gesture.Pan()
-    .withTestId(`equalizer-band-${bandIndex}`)
     .runOnJS(true)
     .activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .onBegin(() => setDragStartY(handleY))

@@ -6,9 +6,9 @@ import { ButtonRow } from '../../../components/ButtonRow';
 import { Chip } from '../../../components/Chip';
 import { useServices } from '../../../components/ServicesContext';
 import { useTranslator } from '../../../components/useTranslator';
+import { MINUTE_MS } from '../../../services/sleep-timer/SleepTimer';
 
 const QUICK_MINUTES = [15, 30, 45, 60];
-const MINUTE_MS = 60_000;
 
 /** Pressing a chip starts the timer at once. */
 export function DurationChips({ onCustomPress }: { onCustomPress: () => void }): ReactNode {

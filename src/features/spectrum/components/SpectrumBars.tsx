@@ -43,8 +43,7 @@ export function SpectrumBars({ color, isVisible }: SpectrumBarsProps): ReactNode
 
     function animateBars(targetBars: number[], durationMs: number): void {
       bars = targetBars;
-      // withTiming writes its progress into the array that it is given.
-      animatedBars.set(withTiming([...bars], { duration: durationMs, easing: Easing.linear }));
+      animatedBars.set(withTiming(bars, { duration: durationMs, easing: Easing.linear }));
     }
 
     const unsubscribe = spectrum.addConsumer({
@@ -56,7 +55,7 @@ export function SpectrumBars({ color, isVisible }: SpectrumBarsProps): ReactNode
     });
     return () => {
       unsubscribe();
-      animatedBars.set([...SILENT_BARS]);
+      animatedBars.set(SILENT_BARS);
     };
   }, [animatedBars, isVisible, spectrum]);
 
