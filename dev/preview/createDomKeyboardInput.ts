@@ -14,8 +14,16 @@ export function createDomKeyboardInput(): KeyboardInput {
   let consumedKeys: readonly KeyCombination[] = [];
   let focusTraps: FocusTrap[] = [];
   let inertElements: HTMLElement[] = [];
+  let isInTouchMode = true;
+
+  /** As on Android, a control takes no focus between a tap and the next key press. */
+  function focusElement(element: HTMLElement): void {
+    const target = element.matches(TABBABLE_SELECTOR) ? element : listTabbables(element)[0];
+    if (!isInTouchMode) target?.focus({ preventScroll: true });
+  }
 
   function handleKeyEvent(event: KeyboardEvent): void {
+    isInTouchMode = false;
     const key = consumedKeys.find((consumedKey) => consumedKey === formatKeyCombination(event));
     const isTyping = (event.target as Element).matches('input, textarea');
     if (!key || (isTyping && key !== 'Escape')) return;
@@ -31,6 +39,7 @@ export function createDomKeyboardInput(): KeyboardInput {
     for (const element of inertElements) element.inert = true;
   }
 
+  window.addEventListener('pointerdown', () => (isInTouchMode = true), { capture: true });
   window.addEventListener('keydown', handleKeyEvent, { capture: true });
   window.addEventListener('keyup', handleKeyEvent, { capture: true });
 
@@ -82,11 +91,6 @@ function listTabbables(container: HTMLElement): HTMLElement[] {
     (element) =>
       element.checkVisibility() && !element.closest('[inert], [aria-hidden="true"], :disabled'),
   );
-}
-
-function focusElement(element: HTMLElement): void {
-  const target = element.matches(TABBABLE_SELECTOR) ? element : listTabbables(element)[0];
-  target?.focus({ preventScroll: true });
 }
 
 /** The siblings of `element` and of each of its ancestors. */

@@ -18,6 +18,7 @@ export const KEY_NAMES = [
   'F',
   'R',
   'S',
+  'Z',
   '1',
   '2',
   '3',

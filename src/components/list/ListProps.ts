@@ -3,6 +3,8 @@ import type { SharedValue } from 'react-native-reanimated';
 
 export interface ListHandle {
   scrollToTop(): void;
+  /** Scrolls unless the row at `index` is fully visible. */
+  revealRow(index: number): void;
 }
 
 /** The props that `VirtualList` and `ReorderList` share. */

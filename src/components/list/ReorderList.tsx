@@ -70,7 +70,6 @@ function ReorderListInstance<Item>({ ref, ...props }: ReorderListProps<Item>): R
     (offset: number) => listRef.current?.scrollToOffset({ offset, animated: false }),
     [],
   );
-  useImperativeHandle(ref, () => ({ scrollToTop: () => scrollToOffset(0) }), [scrollToOffset]);
 
   const controller = useListController({
     items,
@@ -87,6 +86,10 @@ function ReorderListInstance<Item>({ ref, ...props }: ReorderListProps<Item>): R
     },
     onRemove,
   });
+  useImperativeHandle(ref, () => ({
+    scrollToTop: () => scrollToOffset(0),
+    revealRow: controller.revealRow,
+  }));
 
   const lastItem = items.at(-1);
   const lastItemKey = lastItem === undefined ? undefined : getItemKey(lastItem);

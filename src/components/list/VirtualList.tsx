@@ -52,7 +52,10 @@ export function VirtualList<Item>({ ref, ...props }: VirtualListProps<Item>): Re
     (offset: number) => listRef.current?.scrollToOffset({ offset, animated: false }),
     [],
   );
-  useImperativeHandle(ref, () => ({ scrollToTop: () => scrollToOffset(0) }), [scrollToOffset]);
+  useImperativeHandle(ref, () => ({
+    scrollToTop: () => scrollToOffset(0),
+    revealRow: controller.revealRow,
+  }));
 
   const renderCell = useCallback(
     ({ item, index }: { item: Item; index: number }) => (

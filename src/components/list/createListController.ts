@@ -43,6 +43,7 @@ export function createListController(getList: () => ListAdapter): ListController
   }
 
   function revealRow(index: number): void {
+    if (index < 0 || index >= getList().itemCount) return;
     const row = getList().getRowBounds(index);
     const visible = getList().getVisibleBounds();
     const isVisible = row && row.y >= visible.y && row.y + row.height <= visible.y + visible.height;

@@ -61,6 +61,7 @@ export const SHORTCUT_SECTIONS: { titleKey: TranslationKey; shortcuts: Shortcut[
         keys: [{ labelKey: 'keyboard.keyMenu' }],
         alternativeKeys: [SHIFT, { text: 'F10' }],
       },
+      { descriptionKey: 'keyboard.undoRemoval', keys: [CTRL, { text: 'Z' }] },
       { descriptionKey: 'keyboard.leaveList', keys: [{ text: 'F6' }] },
     ],
   },
