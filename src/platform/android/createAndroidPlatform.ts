@@ -12,6 +12,7 @@ import { createAndroidHomeWidget } from './createAndroidHomeWidget';
 import { createAndroidHttpClient } from './createAndroidHttpClient';
 import { createAndroidKeyboardInput } from './createAndroidKeyboardInput';
 import { createAndroidKeyValueStore } from './createAndroidKeyValueStore';
+import { createAndroidMediaLibrary } from './createAndroidMediaLibrary';
 import { createAndroidNetworkMonitor } from './createAndroidNetworkMonitor';
 import { createAndroidRingtoneAdapter } from './createAndroidRingtoneAdapter';
 import { createAndroidScheduler } from './createAndroidScheduler';
@@ -39,6 +40,7 @@ export function createAndroidPlatform(): PlatformAdapters {
     httpClient,
     keyboardInput: createAndroidKeyboardInput(),
     keyValueStore: createAndroidKeyValueStore(),
+    mediaLibrary: createAndroidMediaLibrary(),
     networkMonitor,
     radioDirectory: createRadioDirectory(
       { fileStore, httpClient, networkMonitor, scheduler },

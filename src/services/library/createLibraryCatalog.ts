@@ -38,13 +38,22 @@ export function createLibraryCatalog(source: CatalogSource): TreeCatalog {
     availableVolumes.map((volume) => [volume.id, buildDirectoryTree(volume, hiddenDirectoryIds)]),
   );
   const rootNodes = [...trees.values()].flatMap((tree) => tree.get('') ?? []);
-  const unknownTracks = new Map<string, Track>();
+  const tracksById = new Map<string, Track>();
   const listings = new Map<DirectoryNode, DirectoryListing>();
   let topDirectories: DirectorySummary[] | undefined;
 
   function findNode(directoryId: string): DirectoryNode | undefined {
     const { volumeId, relativePath } = parseLibraryId(directoryId);
     return trees.get(volumeId)?.get(relativePath);
+  }
+
+  function lookUpTrack(trackId: string): Track {
+    const { volumeId, relativePath } = parseLibraryId(trackId);
+    const volume = volumesById.get(volumeId);
+    const storedTrack = volume && findStoredTrack(volume, relativePath, trees.has(volumeId));
+    const track = storedTrack ?? createUnknownTrack(trackId);
+    tracksById.set(trackId, track);
+    return track;
   }
 
   function getSortOrder(node: DirectoryNode): TrackSortOrder {
@@ -84,17 +93,8 @@ export function createLibraryCatalog(source: CatalogSource): TreeCatalog {
 
   return {
     rootNodes,
-    getTrack(trackId) {
-      const { volumeId, relativePath } = parseLibraryId(trackId);
-      const volume = volumesById.get(volumeId);
-      const track = volume
-        ? findStoredTrack(volume, relativePath, trees.has(volumeId))
-        : source.externalTracks.get(trackId);
-      if (track) return track;
-      const unknownTrack = unknownTracks.get(trackId) ?? createUnknownTrack(trackId);
-      unknownTracks.set(trackId, unknownTrack);
-      return unknownTrack;
-    },
+    getTrack: (trackId) =>
+      source.externalTracks.get(trackId) ?? tracksById.get(trackId) ?? lookUpTrack(trackId),
     getDirectoryListing(directoryId) {
       const node = findNode(directoryId);
       if (node && !listings.has(node)) listings.set(node, createListing(node));

@@ -1,0 +1,14 @@
+import { normalizeSearchText } from './normalizeSearchText';
+
+test.each([
+  ['HALO 2', 'halo 2'],
+  ['Beyoncé', 'beyonce'],
+  ['Beyonce\u0301', 'beyonce'],
+  ['Straße Røyksopp Łódź', 'strasse royksopp lodz'],
+  ['Don’t', "don't"],
+  ['İstanbul', 'istanbul'],
+  ['Ёлка', 'елка'],
+  ['ＡＢＣ月亮', 'abc月亮'],
+])('%j normalizes to %j', (text, expected) => {
+  expect(normalizeSearchText(text)).toBe(expected);
+});
