@@ -33,10 +33,14 @@ export function createGainController(context: PlaybackContext): GainController {
   function sendGain(gain: number): void {
     if (gain === nativeGain) return;
     nativeGain = gain;
-    audioPlayer.setGain(gain).catch(() => {
-      nativeGain = undefined;
-      stepTimer.start(STEP_INTERVAL_MS, updateGain);
-    });
+    audioPlayer
+      .setGain(gain)
+      // The retry sends the latest value, since later calls may have been made in the meantime.
+      .catch(() => audioPlayer.setGain(nativeGain ?? gain))
+      .catch(() => {
+        nativeGain = undefined;
+        stepTimer.start(STEP_INTERVAL_MS, updateGain);
+      });
   }
 
   function getElapsedFraction({ startTimeMs, durationMs }: Ramp): number {
