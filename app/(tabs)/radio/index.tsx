@@ -1,0 +1,1 @@
+export { RadioScreen as default } from '../../../src/features/radio/screens/RadioScreen';

@@ -1,0 +1,101 @@
+import { type ReactNode, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Banner } from '../../../components/Banner';
+import { IconButton } from '../../../components/IconButton';
+import { Screen } from '../../../components/Screen';
+import { type Segment, SegmentedControl } from '../../../components/SegmentedControl';
+import { useServices } from '../../../components/ServicesContext';
+import { SkeletonRows } from '../../../components/SkeletonRows';
+import { useSetting } from '../../../components/useSetting';
+import { useTranslator } from '../../../components/useTranslator';
+import type { Station } from '../../../services/radio/Station';
+import { RADIO_TABS, type RadioTab } from '../../../services/settings/Settings';
+import { useTheme } from '../../../theme/useTheme';
+import { CustomStationDialog } from '../components/CustomStationDialog';
+import { CustomTab } from '../components/CustomTab';
+import { FavouritesTab } from '../components/FavouritesTab';
+import { GutterView } from '../components/GutterView';
+import { SearchTab } from '../components/SearchTab';
+import { RADIO_TAB_LABEL_KEYS } from '../radioTabLabels';
+
+/** The window height, divided by the text scale, below which the banner scrolls with the rows. */
+const MIN_HEIGHT_WITH_FIXED_BANNER = 560;
+
+export function RadioScreen(): ReactNode {
+  const { radio, settings } = useServices();
+  const { translate } = useTranslator();
+  const { textScale } = useTheme();
+  const isBannerFixed = useWindowDimensions().height / textScale >= MIN_HEIGHT_WITH_FIXED_BANNER;
+  const isOnline = useStore(radio.store, (state) => state.isOnline);
+  const isRestored = useStore(radio.store, (state) => state.isRestored);
+  const storedTab = useSetting('radioTab');
+  const [dialog, setDialog] = useState<{ station?: Station }>();
+
+  const tab = storedTab === 'search' && !isOnline ? 'favourites' : storedTab;
+  const openTab = (radioTab: RadioTab): void => void settings.updateSettings({ radioTab });
+  const segments = RADIO_TABS.map((value): Segment<RadioTab> => {
+    const isDisabled = value === 'search' && !isOnline;
+    const icon = isDisabled ? 'cloud-offline-outline' : undefined;
+    return { value, label: translate(RADIO_TAB_LABEL_KEYS[value]), icon, isDisabled };
+  });
+  const offlineBanner = !isOnline && (
+    <Banner
+      icon="cloud-offline-outline"
+      title={translate('radio.offlineTitle')}
+      message={translate('radio.offlineMessage')}
+    />
+  );
+
+  function renderTab(): ReactNode {
+    if (!isRestored) return <SkeletonRows />;
+    const banner = !isBannerFixed && offlineBanner;
+    switch (tab) {
+      case 'search':
+        return <SearchTab />;
+      case 'favourites':
+        return (
+          <FavouritesTab
+            banner={banner}
+            onOpenSearch={isOnline ? () => openTab('search') : undefined}
+          />
+        );
+      case 'custom':
+        return (
+          <CustomTab
+            banner={banner}
+            onAdd={() => setDialog({})}
+            onEdit={(station) => setDialog({ station })}
+          />
+        );
+    }
+  }
+
+  return (
+    <Screen
+      title={translate('navigation.radio')}
+      actions={
+        <IconButton icon="add" label={translate('radio.addStream')} onPress={() => setDialog({})} />
+      }
+    >
+      <GutterView>
+        {isBannerFixed && offlineBanner}
+        <SegmentedControl
+          label={translate('navigation.radio')}
+          segments={segments}
+          value={tab}
+          onChange={openTab}
+        />
+      </GutterView>
+      {renderTab()}
+      {dialog && (
+        <CustomStationDialog
+          station={dialog.station}
+          onSaved={() => openTab('custom')}
+          onClose={() => setDialog(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}
