@@ -32,6 +32,6 @@ export interface RadioDirectory {
   refreshStations(): Promise<void>;
   /** Returns the stations received so far that contain every word of `query` and have `tag`. */
   searchStations(query: string, tag: string | null): Station[];
-  /** Returns the genres to offer, most frequent first. */
+  /** Returns the genres to offer, in display order. */
   getTags(): string[];
 }

@@ -1,4 +1,5 @@
-import { createStationIndex } from './createStationIndex';
+import { createStationIndex, MAX_OFFERED_TAG_COUNT } from './createStationIndex';
+import { GENRES } from './genres';
 import { createTestStation, getNames } from './testing/createTestStation';
 
 const index = createStationIndex();
@@ -19,6 +20,16 @@ test.each([
   expect(getNames(index.searchStations(query, tag))).toEqual(expected);
 });
 
-test('getTags lists the known genres that have stations, most frequent first', () => {
-  expect(index.getTags()).toEqual(['jazz', 'pop', 'blues']);
+test('getTags lists the known genres that have stations, in display order', () => {
+  expect(index.getTags()).toEqual(['pop', 'jazz', 'blues']);
+});
+
+test('getTags keeps the most frequent genres when there are too many', () => {
+  const frequentGenres = GENRES.slice(-MAX_OFFERED_TAG_COUNT);
+  const fullIndex = createStationIndex();
+  fullIndex.addStations([
+    createTestStation('A', { tags: GENRES }),
+    createTestStation('B', { tags: frequentGenres }),
+  ]);
+  expect(fullIndex.getTags()).toEqual(frequentGenres);
 });

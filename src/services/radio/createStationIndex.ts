@@ -10,7 +10,7 @@ export interface StationIndex {
   addStations(stations: readonly Station[]): void;
   /** Matches in the name precede matches in the tags. Without a query and a tag, nothing matches. */
   searchStations(query: string, tag: string | null): Station[];
-  /** Returns the genres that have stations, most frequent first. */
+  /** Returns the most frequent genres in a fixed order, so that a download does not shuffle them. */
   getTags(): string[];
 }
 
@@ -34,9 +34,11 @@ export function createStationIndex(): StationIndex {
       const candidates = query.trim() === '' ? stations : textIndex.searchEntries(query, Infinity);
       return candidates.filter((station) => station.tags.includes(tag));
     },
-    getTags: () =>
-      GENRES.filter((genre) => countStations(genre) > 0)
+    getTags() {
+      const frequentGenres = GENRES.filter((genre) => countStations(genre) > 0)
         .sort((first, second) => countStations(second) - countStations(first))
-        .slice(0, MAX_OFFERED_TAG_COUNT),
+        .slice(0, MAX_OFFERED_TAG_COUNT);
+      return GENRES.filter((genre) => frequentGenres.includes(genre));
+    },
   };
 }

@@ -1,4 +1,4 @@
-/** The genres that are offered as tags. Broadcasters type their genres, so most words are noise. */
+/** The genres that may be offered, in display order. Most words that broadcasters type are noise. */
 // prettier-ignore
 export const GENRES: readonly string[] = [
   'pop', 'rock', 'dance', 'jazz', 'classical', 'hip hop', 'country', 'electronic', 'oldies', 'news',
