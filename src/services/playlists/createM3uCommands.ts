@@ -1,3 +1,5 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
 import { parsePlaylistFile } from '../../lib/parsePlaylistFile';
 import { createUniqueName } from '../../lib/validateName';
 import type { FileStore } from '../../platform/FileStore';
@@ -35,7 +37,14 @@ export type ImportError = TextFileError | PlaylistError | 'hls' | 'noEntries' | 
 
 export type ImportResult = ImportReport | { error: ImportError };
 
+export interface ImportState {
+  isImporting: boolean;
+  /** Of the latest import that was not cancelled. */
+  result: ImportResult | null;
+}
+
 export interface M3uCommands {
+  importStore: StoreApi<ImportState>;
   /**
    * Lets the user pick an M3U or PLS file and creates a playlist of the entries that match. Its name
    * is the file's `#PLAYLIST` directive, its file name or `fallbackName`. Resolves to null on cancel.
@@ -62,6 +71,7 @@ function getAbsolutePath(trackId: string): string {
 
 export function createM3uCommands(dependencies: Dependencies): M3uCommands {
   const { fileStore, library, notices, repository, scheduler, insertPlaylist } = dependencies;
+  const importStore = createStore<ImportState>(() => ({ isImporting: false, result: null }));
 
   /** Includes missing playlist items, so that an export imports again unchanged. */
   async function buildMatcher(): Promise<PathMatcher> {
@@ -101,13 +111,27 @@ export function createM3uCommands(dependencies: Dependencies): M3uCommands {
     return error ? { error } : { playlist, entryCount, unmatchedEntries };
   }
 
+  async function importPickedFile(fallbackName: string): Promise<ImportResult | null> {
+    await repository.waitUntilRestored();
+    if (!library.store.getState().hasScanned) return { error: 'libraryNotReady' };
+    const file = await pickTextFile(fileStore, MAX_M3U_FILE_MB);
+    if (!file || 'error' in file) return file;
+    return importText(file.text, file.path ?? '', fallbackName);
+  }
+
   return {
+    importStore,
+
     async importPlaylist(fallbackName) {
-      await repository.waitUntilRestored();
-      if (!library.store.getState().hasScanned) return { error: 'libraryNotReady' };
-      const file = await pickTextFile(fileStore, MAX_M3U_FILE_MB);
-      if (!file || 'error' in file) return file;
-      return importText(file.text, file.path ?? '', fallbackName);
+      if (importStore.getState().isImporting) return null;
+      importStore.setState({ isImporting: true });
+      try {
+        const result = await importPickedFile(fallbackName);
+        if (result) importStore.setState({ result });
+        return result;
+      } finally {
+        importStore.setState({ isImporting: false });
+      }
     },
 
     async exportPlaylist(playlistId) {

@@ -1,0 +1,1 @@
+export { ImportReportScreen as default } from '../../../src/features/playlists/screens/ImportReportScreen';
