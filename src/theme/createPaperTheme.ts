@@ -33,7 +33,7 @@ export function createPaperTheme({ colors, isDark, typography }: Theme): MD3Them
       onSurfaceDisabled: colors.textSecondary,
       inverseSurface: colors.text,
       inverseOnSurface: colors.background,
-      inversePrimary: colors.background,
+      inversePrimary: colors.inverseAccent,
       outline: colors.outline,
       outlineVariant: colors.divider,
       error: colors.error,

@@ -18,6 +18,7 @@ export interface Theme {
   isDark: boolean;
   isHighContrast: boolean;
   colors: ThemeColors;
+  typeface: Typeface;
   typography: Typography;
   textScale: number;
   /** True when layouts should stack and drop decoration to give text the width. */
@@ -58,6 +59,7 @@ export function createTheme(options: ThemeOptions): Theme {
     isDark,
     isHighContrast,
     colors,
+    typeface,
     typography,
     textScale,
     isLargeText: textScale >= LARGE_TEXT_SCALE,

@@ -15,8 +15,8 @@ export const FONT_ASSETS: Record<Typeface, Record<string, FontSource>> = {
   inter: { ...ICON_FONTS, Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold },
   dyslexia: {
     ...ICON_FONTS,
-    OpenDyslexic_Regular: require('../../assets/fonts/OpenDyslexic-Regular.ttf'),
-    OpenDyslexic_Bold: require('../../assets/fonts/OpenDyslexic-Bold.ttf'),
+    OpenDyslexic_Regular: require('../../assets/fonts/OpenDyslexic-Regular.otf'),
+    OpenDyslexic_Bold: require('../../assets/fonts/OpenDyslexic-Bold.otf'),
   },
   system: ICON_FONTS,
 };

@@ -9,6 +9,8 @@ export interface ThemeColors {
   accentFill: string;
   onAccentFill: string;
   accentContainer: string;
+  /** Accent text on the snackbar, whose background is the text colour. */
+  inverseAccent: string;
   divider: string;
   outline: string;
   error: string;
@@ -36,6 +38,7 @@ export const PALETTES: Record<ColorScheme, ThemeColors> = {
     accentFill: '#26E19A',
     onAccentFill: '#06241A',
     accentContainer: '#E0F4EA',
+    inverseAccent: '#26E19A',
     divider: '#DDE5DF',
     outline: '#7A8980',
     error: '#B42332',
@@ -53,6 +56,7 @@ export const PALETTES: Record<ColorScheme, ThemeColors> = {
     accentFill: '#26E19A',
     onAccentFill: '#06241A',
     accentContainer: '#203C31',
+    inverseAccent: '#066747',
     divider: '#2C2C2C',
     outline: '#829287',
     error: '#FF8A8A',
@@ -70,6 +74,7 @@ export const PALETTES: Record<ColorScheme, ThemeColors> = {
     accentFill: '#FFE14D',
     onAccentFill: '#000000',
     accentContainer: '#000000',
+    inverseAccent: '#000000',
     divider: '#FFFFFF',
     outline: '#FFFFFF',
     error: '#FFB4B4',

@@ -38,6 +38,7 @@ export function resolveThemeColors(settings: ColorSettings, isSystemDark: boolea
   return {
     ...palette,
     accent,
+    inverseAccent: findReadableShade(accentColor, [palette.text]),
     accentFill: findReadableShade(matchTone(accentColor, palette.accentFill), [
       palette.onAccentFill,
     ]),

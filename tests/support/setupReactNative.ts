@@ -1,4 +1,19 @@
 import 'react-native-gesture-handler/jestSetup';
 
-// expo-router's test library installs Reanimated's mock, which lacks what the reorderable list uses.
-jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+// Jest has no `require.context`, so expo-router's own replacement lists the real route files.
+jest.mock('../../src/routeContext', () => ({
+  routeContext: jest
+    .requireActual('expo-router/build/testing-library/context-stubs')
+    .requireContext(`${process.cwd()}/app`),
+}));
+
+// Jest lays nothing out, so FlashList gets the sizes of a phone window and of its rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const measureWindow = () => ({ x: 0, y: 0, width: 390, height: 844 });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: measureWindow,
+    measureFirstChildLayout: measureWindow,
+    measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
+  };
+});

@@ -52,7 +52,10 @@ export function createSettingsService(dependencies: Dependencies): SettingsServi
   });
 
   function applySettings(settings: Settings): void {
-    store.setState({ settings, translator: selectTranslator(settings, store.getState().translator) });
+    store.setState({
+      settings,
+      translator: selectTranslator(settings, store.getState().translator),
+    });
   }
 
   // The system language can change while the app is in the background.

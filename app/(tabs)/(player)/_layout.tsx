@@ -1,0 +1,4 @@
+export {
+  TabStackLayout as default,
+  tabStackSettings as unstable_settings,
+} from '../../../src/features/navigation/screens/TabStackLayout';

@@ -1,0 +1,1 @@
+export { LibraryDirectoryScreen as default } from '../../../src/features/library/screens/LibraryDirectoryScreen';

@@ -1,0 +1,1 @@
+export { LibraryRootScreen as default } from '../../../src/features/library/screens/LibraryRootScreen';

@@ -1,0 +1,1 @@
+export { AccentScreen as default } from '../../../src/features/settings/screens/AccentScreen';

@@ -1,0 +1,1 @@
+export { HiddenDirectoriesScreen as default } from '../../../src/features/settings/screens/HiddenDirectoriesScreen';

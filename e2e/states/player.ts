@@ -1,0 +1,64 @@
+import { DEMO_USB_VOLUME_ID } from '../../dev/demo/demoLibrary';
+import type { PreviewPage } from '../support/openPreview';
+import type { ScreenState } from '../support/ScreenState';
+
+function playDirectory({ page }: PreviewPage, directoryId: string): Promise<void> {
+  return page.evaluate((id) => {
+    const { library, playback } = window.foldtone.services;
+    const trackIds = library.store.getState().catalog.getDirectoryTrackIds(id);
+    playback.playTracks(trackIds, { source: { kind: 'directory', name: id.split('/').at(-1) } });
+  }, directoryId);
+}
+
+export const SCREEN_STATES: ScreenState[] = [
+  { name: 'player-first-launch', scenarios: ['first-launch'] },
+  { name: 'player-scanning', scenarios: ['scanning'] },
+  { name: 'player-empty' },
+  { name: 'player-playing', scenarios: ['playing'] },
+  {
+    name: 'player-controls-top',
+    scenarios: ['playing'],
+    settings: { controlsBottom: false },
+    async reachState({ getControl }) {
+      await getControl('common.shuffle').click();
+      await getControl('player.repeatOff').click();
+    },
+  },
+  {
+    name: 'player-long-title',
+    reachState: (preview) => playDirectory(preview, 'internal/Download'),
+  },
+  {
+    name: 'player-missing',
+    async reachState(preview) {
+      await playDirectory(preview, DEMO_USB_VOLUME_ID);
+      await preview.getControl('common.pause').waitFor();
+      await preview.page.evaluate(
+        (volumeId) => window.foldtone.platform.mediaLibrary.unmountVolume(volumeId),
+        DEMO_USB_VOLUME_ID,
+      );
+    },
+  },
+  {
+    name: 'player-options',
+    scenarios: ['playing'],
+    reachState: ({ getControl }) => getControl('player.options').click(),
+  },
+  {
+    name: 'player-render-error',
+    scenarios: ['playing'],
+    reachState: ({ page }) =>
+      page.evaluate(() => {
+        // A notice whose parameters cannot be read makes the snackbar throw once while rendering.
+        const { notices } = window.foldtone.services;
+        const notice = {
+          messageKey: 'common.loading',
+          get params() {
+            notices.dismissNotice(notice);
+            throw new Error('Render error of the player-render-error state');
+          },
+        };
+        notices.showNotice(notice);
+      }),
+  },
+];

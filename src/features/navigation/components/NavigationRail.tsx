@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTranslator } from '../../../components/useTranslator';
+import { createStyles } from '../../../theme/createStyles';
+import { useTheme } from '../../../theme/useTheme';
+import { TAB_NAMES } from '../routes';
+import { TabButton, type TabSelectorProps } from './TabButton';
+
+export function NavigationRail(props: TabSelectorProps): ReactNode {
+  const styles = useStyles();
+  const { translate } = useTranslator();
+  const { isLargeText } = useTheme();
+  return (
+    <ScrollView style={[styles.rail, { marginTop: useSafeAreaInsets().top }]}>
+      <View role="tablist" aria-label={translate('navigation.tabs')} style={styles.tabs}>
+        {TAB_NAMES.map((tabName) => (
+          <TabButton key={tabName} tabName={tabName} isLabelVisible={!isLargeText} {...props} />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles(({ cardBorder, spacing }) => ({
+  rail: {
+    flexGrow: 0,
+    flexShrink: 0,
+    minWidth: 88,
+    borderRightWidth: cardBorder.borderWidth,
+    borderColor: cardBorder.borderColor,
+  },
+  tabs: { gap: spacing.md, paddingHorizontal: spacing.sm, paddingVertical: spacing.xl },
+}));

@@ -1,0 +1,47 @@
+import { Stack } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTheme } from '../../../theme/useTheme';
+import { GlobalShortcuts } from '../../keyboard/components/GlobalShortcuts';
+import { NavigationThemeProvider } from '../components/NavigationThemeProvider';
+import { NoticeSnackbar } from '../components/NoticeSnackbar';
+import { SetBottomBarHeightContext } from '../components/SetBottomBarHeightContext';
+
+export function RootLayout(): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const [bottomBarHeight, setBottomBarHeight] = useState(0);
+  return (
+    // An edge-to-edge window is not resized for the soft keyboard, so this view makes the room.
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={{
+        flex: 1,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+        backgroundColor: colors.background,
+      }}
+    >
+      <GlobalShortcuts />
+      <View style={{ flex: 1 }}>
+        <NavigationThemeProvider>
+          <SetBottomBarHeightContext value={setBottomBarHeight}>
+            <Portal.Host>
+              <Stack screenOptions={{ headerShown: false }}>
+                <Stack.Screen name="(tabs)" />
+                <Stack.Screen
+                  name="queue"
+                  options={{ presentation: 'transparentModal', animation: 'none' }}
+                />
+              </Stack>
+            </Portal.Host>
+          </SetBottomBarHeightContext>
+        </NavigationThemeProvider>
+        <NoticeSnackbar bottomOffset={bottomBarHeight} />
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
