@@ -89,7 +89,7 @@ export function createFakeMediaLibrary(options: FakeMediaLibraryOptions = {}): F
 
   function findFileByUri(uri: string): StoredFakeFile | undefined {
     const file = device.filesByUri.get(uri);
-    if (!file || uri.startsWith('file:')) return file;
+    if (!file || uri.startsWith('file:///cache/')) return file;
     const isCurrent = device.files.get(`${file.volumeId}/${file.relativePath}`) === file;
     return isCurrent && device.getVolume(file.volumeId).isMounted ? file : undefined;
   }
@@ -166,8 +166,10 @@ export function createFakeMediaLibrary(options: FakeMediaLibraryOptions = {}): F
     async findIndexedUri(volumeId, relativePath) {
       assertPermission();
       const file = device.files.get(`${volumeId}/${relativePath}`);
-      if (!file || !isIndexed(file) || !device.getVolume(volumeId).isMounted) return null;
-      const uri = `content://media/external/audio/media/${file.rowId}`;
+      if (!file || !device.getVolume(volumeId).isMounted) return null;
+      const uri = isIndexed(file)
+        ? `content://media/external/audio/media/${file.rowId}`
+        : `file:///storage/${volumeId}/${encodeURI(relativePath)}`;
       device.filesByUri.set(uri, file);
       return uri;
     },

@@ -73,8 +73,8 @@ function matchEntries<Value>(
 /** Returns how many of `words` are in the primary text, or undefined when any word is absent. */
 function countPrimaryWords(entry: Entry<unknown>, words: string[]): number | undefined {
   let primaryWordCount = 0;
-  for (const word of words) {
-    const index = entry.text.indexOf(word);
+  for (let wordIndex = 0; wordIndex < words.length; wordIndex += 1) {
+    const index = entry.text.indexOf(words[wordIndex] ?? '');
     if (index < 0) return undefined;
     if (index < entry.primaryLength) primaryWordCount += 1;
   }

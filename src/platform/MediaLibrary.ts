@@ -70,9 +70,12 @@ export interface MediaLibrary {
   addIndexListener(listener: () => void): Unsubscribe;
   /** Pass 0 for the first page. Rejects without the permission or the volume. */
   readIndexPage(volumeId: string, afterRowId: number, maxCount: number): Promise<MediaIndexPage>;
-  /** The URI holds a row id, which a reindex changes, so it must not be stored. */
+  /**
+   * The URI holds a row id, which a reindex changes, so it must not be stored. A file that the index
+   * does not list yet has a `file://` URI, and an absent one null.
+   */
   findIndexedUri(volumeId: string, relativePath: string): Promise<string | null>;
-  /** Asks the file system, which can hold files that the media index does not list yet. */
+  /** Asks the file system instead of the index. Omits files that a `.nomedia` file excludes. */
   filterExistingPaths(volumeId: string, relativePaths: string[]): Promise<string[]>;
   /** Resolves to null when the file has no artwork. */
   readArtwork(request: ArtworkRequest): Promise<Artwork | null>;

@@ -1,9 +1,8 @@
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { File, FileMode, Paths } from 'expo-file-system';
 
 import { CACHE_CHUNK_BYTES, type CacheFileWriter, type FileStore } from '../FileStore';
+import { pickDirectory } from './pickDirectory';
 
-/** Expo derives this code from the class name `PickerCancelledException`. */
-const PICKER_CANCELLED_CODE = 'ERR_PICKER_CANCELLED';
 const STORAGE_DOCUMENT_URI =
   /^content:\/\/com\.android\.externalstorage\.documents\/document\/(.+)/;
 
@@ -13,15 +12,6 @@ function getDocumentPath(uri: string): string | null {
   if (!encodedId) return null;
   const documentId = decodeURIComponent(encodedId);
   return documentId.slice(documentId.indexOf(':') + 1);
-}
-
-async function pickDirectory(): Promise<Directory | null> {
-  try {
-    return await Directory.pickDirectoryAsync();
-  } catch (error) {
-    if ((error as { code?: string }).code === PICKER_CANCELLED_CODE) return null;
-    throw error;
-  }
 }
 
 function deleteIncompleteFile(file: File): void {

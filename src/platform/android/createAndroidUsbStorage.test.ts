@@ -63,6 +63,13 @@ describe('the cache', () => {
     expect([copy.extension, await copy.text()]).toEqual(['.flac', 'audio']);
   });
 
+  it('reads from a document URI with its encoding unchanged', async () => {
+    const uri = `${TREE_URI}/document/1234-ABCD%3AMy%20Music%2F100%25%20%231%20(%C3%A9).mp3`;
+    const copySpy = jest.spyOn(File.prototype, 'copy').mockResolvedValueOnce(undefined);
+    await usbStorage.copyToCache(uri, 'a.mp3');
+    expect(copySpy.mock.contexts.at(-1).uri).toBe(uri);
+  });
+
   it('holds no file after a copy that fails midway', async () => {
     jest.spyOn(File.prototype, 'copy').mockImplementationOnce(async (destination) => {
       destination.write('aud');

@@ -57,8 +57,9 @@ export function createAndroidUsbStorage(): UsbStorage {
     async pruneCache(retainedUris) {
       const cacheDirectory = getCacheDirectory();
       if (!cacheDirectory.exists) return;
+      const retainedNames = retainedUris.map((uri) => Paths.basename(uri));
       for (const entry of cacheDirectory.list()) {
-        if (!retainedUris.includes(entry.uri)) entry.delete();
+        if (!retainedNames.includes(entry.name)) entry.delete();
       }
     },
   };

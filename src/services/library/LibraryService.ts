@@ -98,7 +98,7 @@ export interface LibraryService {
   getPlayableUri(trackId: string, retainedTrackId?: string): Promise<string | null>;
   /** Deletes the cache copies; call it once the player holds no track. */
   releasePlayableUris(): Promise<void>;
-  /** Resolves to the `content://` URI of the file itself, or null when the track is missing. */
+  /** Resolves to the URI of the file itself, or null when the track is missing. */
   getSourceUri(trackId: string): Promise<string | null>;
   /**
    * Makes a file that another app shared known to `getTrack` until the process ends (see

@@ -15,24 +15,12 @@ import { createLibrarySearch } from './createLibrarySearch';
 import { createTrackUriResolver } from './createTrackUriResolver';
 import { type AccessChange, createVolumeAccess } from './createVolumeAccess';
 import { createVolumeTable } from './createVolumeTable';
-import {
-  type LibraryService,
-  type LibraryState,
-  MAX_TRACK_COUNT,
-  type ScanError,
-  type ScanState,
-} from './LibraryService';
+import type { LibraryService, LibraryState, ScanState } from './LibraryService';
 import { createLibraryScanner } from './scan/createLibraryScanner';
 import type { Track } from './Track';
 
 /** The media index reports each file separately, so one scan covers this much of a burst. */
 export const INDEX_CHANGE_DELAY_MS = 2000;
-
-/** The messages take `{ limit: MAX_TRACK_COUNT }`. */
-export const SCAN_ERROR_KEYS: Record<ScanError, TranslationKey> = {
-  readFailed: 'library.scanFailed',
-  trackLimitExceeded: 'library.trackLimitExceeded',
-};
 
 interface Dependencies {
   mediaLibrary: MediaLibrary;
@@ -95,7 +83,7 @@ export function createLibraryService(dependencies: Dependencies): LibraryService
   }
 
   function showError(messageKey: TranslationKey): void {
-    notices.showNotice({ messageKey, params: { limit: MAX_TRACK_COUNT }, isError: true });
+    notices.showNotice({ messageKey, isError: true });
   }
 
   async function scanVolumes(volumes: readonly { id: string }[]): Promise<void> {
@@ -176,8 +164,6 @@ export function createLibraryService(dependencies: Dependencies): LibraryService
       await restoration;
       await access.refreshAccess();
       await scanVolumes(access.getAvailableVolumes());
-      const { error } = store.getState().scan;
-      if (error) showError(SCAN_ERROR_KEYS[error]);
     },
     forgetVolume: (volumeId) => void scanner.clearVolume(volumeId),
     setDirectoryHidden(directoryId, isHidden) {

@@ -48,7 +48,6 @@ export function createLibraryScanner(dependencies: Dependencies): LibraryScanner
 
   async function commitVolumes(scannedVolumes: readonly ScannedVolume[]): Promise<void> {
     const { volumes, moves } = await reconcileVolumes(scannedVolumes, {
-      mediaLibrary,
       slicer,
       storedVolumes: table.getVolumes(),
       isVolumeAvailable: (volumeId) => access.findAvailableVolume(volumeId) !== undefined,

@@ -8,6 +8,7 @@ import {
   type AudioFile,
   cleanTags,
   findDirectory,
+  getFileNames,
   getModifiedSeconds,
   unpackDirectory,
 } from '../packedDirectory';
@@ -62,7 +63,40 @@ async function listIndexedFiles(context: ListingContext): Promise<VolumeListing>
     await context.slicer.countWork(page.files.length);
     afterRowId = page.lastRowId;
   }
+  await addUnindexedFiles(context, seenPaths, filesByDirectoryPath);
   return { filesByDirectoryPath, isIncomplete: false };
+}
+
+/** The index fills late after a mount or a reindex, so a known file stays while it is on disk. */
+async function addUnindexedFiles(
+  context: ListingContext,
+  indexedPaths: ReadonlySet<string>,
+  filesByDirectoryPath: Map<string, AudioFile[]>,
+): Promise<void> {
+  const { mediaLibrary, volume, slicer } = context;
+  const unindexedPaths: string[] = [];
+  const affectedDirectories = new Set<PackedDirectory>();
+  for (const directory of context.previousDirectories) {
+    for (const fileName of getFileNames(directory)) {
+      const path = joinPath(directory.path, fileName);
+      if (indexedPaths.has(path)) continue;
+      unindexedPaths.push(path);
+      affectedDirectories.add(directory);
+    }
+    await slicer.countWork(directory.trackCount);
+  }
+  if (unindexedPaths.length === 0) return;
+
+  const existingPaths = new Set(await mediaLibrary.filterExistingPaths(volume.id, unindexedPaths));
+  for (const directory of affectedDirectories) {
+    const files = unpackDirectory(directory).filter(({ fileName }) =>
+      existingPaths.has(joinPath(directory.path, fileName)),
+    );
+    const indexedFiles = filesByDirectoryPath.get(directory.path) ?? [];
+    if (files.length > 0) filesByDirectoryPath.set(directory.path, indexedFiles.concat(files));
+    await slicer.countWork(directory.trackCount);
+  }
+  context.reportFiles(existingPaths.size);
 }
 
 async function listUsbFiles(context: ListingContext): Promise<VolumeListing> {

@@ -1,17 +1,14 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import type { MediaLibrary } from '../../../platform/MediaLibrary';
 import type { WorkSlicer } from '../createWorkSlicer';
-import { parseLibraryId } from '../libraryIds';
 import type { StoredVolume } from '../libraryRecord';
 import type { TrackMoves } from '../LibraryService';
 import { matchMovedFiles } from './matchMovedFiles';
-import { findMissingFiles, type MissingFile, packMissingFiles } from './missingFiles';
+import { findMissingFiles, packMissingFiles } from './missingFiles';
 
 export type ScannedVolume = Omit<StoredVolume, 'missingDirectories'>;
 
 interface ReconcileContext {
-  mediaLibrary: MediaLibrary;
   slicer: WorkSlicer;
   storedVolumes: readonly StoredVolume[];
   isVolumeAvailable(volumeId: string): boolean;
@@ -46,7 +43,8 @@ export async function reconcileVolumes(
     const referencedIds = missingFiles.length > 0 ? context.collectReferencedIds() : null;
     if (referencedIds) {
       missingFiles = missingFiles.filter(({ trackId }) => referencedIds.has(trackId));
-      const matches = await findMoves(scanned, missingFiles, moveTargets, context);
+      const targets = context.isVolumeAvailable(scanned.id) ? moveTargets : [];
+      const matches = await matchMovedFiles(missingFiles, targets, slicer);
       matches.forEach((newTrackId, trackId) => moves.set(trackId, newTrackId));
       missingFiles = missingFiles.filter(({ trackId }) => !moves.has(trackId));
     }
@@ -59,25 +57,6 @@ export async function reconcileVolumes(
     volumes.push(isSameVolume(previous, volume) ? previous : volume);
   }
   return { volumes, moves };
-}
-
-async function findMoves(
-  volume: ScannedVolume,
-  missingFiles: readonly MissingFile[],
-  targets: readonly ScannedVolume[],
-  context: ReconcileContext,
-): Promise<TrackMoves> {
-  if (!context.isVolumeAvailable(volume.id)) return new Map();
-  const moves = await matchMovedFiles(missingFiles, targets, context.slicer);
-  if (moves.size === 0 || volume.kind === 'usb') return moves;
-
-  // The media index fills late after a mount. A file that still exists has a copy, not a new path.
-  const paths = [...moves.keys()].map((trackId) => parseLibraryId(trackId).relativePath);
-  const existingPaths = await context.mediaLibrary
-    .filterExistingPaths(volume.id, paths)
-    .catch(() => paths);
-  for (const path of existingPaths) moves.delete(`${volume.id}/${path}`);
-  return moves;
 }
 
 function isSameVolume(left: StoredVolume, right: StoredVolume): boolean {
