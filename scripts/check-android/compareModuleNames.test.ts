@@ -6,7 +6,7 @@ Events("onTick")
 OnCreate { sendEvent("onTick") }
 Function("getTime") { readTime() }
 AsyncFunction("setAlarm") Coroutine { timeMs: Long, labels: Map<String, String> -> }
-AsyncFunction<List<String>>("listAlarms") { alarms.map { alarm -> alarm.label } }
+AsyncFunction("listAlarms").Coroutine<List<String>> { alarms.map { alarm -> alarm.label } }
 `;
 
 const TYPESCRIPT = `

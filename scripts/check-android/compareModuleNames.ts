@@ -2,7 +2,8 @@ import { findDifferentNames, findMissingNames, matchNames } from './nameSets';
 import type { SourceFile } from './projectFiles';
 import { readDeclarations, readMemberNames } from './readDeclarations';
 
-const KOTLIN_FUNCTION = /\b(Async)?Function(?:<.*>)?\("(\w+)"\)(?: Coroutine)? \{([^{}(]*?->)?/g;
+const KOTLIN_FUNCTION =
+  /\b(Async)?Function(?:<[^(]*>)?\("(\w+)"\)(?:[ .]Coroutine(?:<[^{]*>)?)? \{([^{}(]*?->)?/g;
 const TYPESCRIPT_BINDING = /requireNativeModule<(\w+)>\('(\w+)'\)/;
 
 function formatFunction(name: string, isAsync: boolean, parameterCount: number): string {

@@ -1,15 +1,11 @@
 import { DeviceEventEmitter, NativeModules } from 'react-native';
 
 import { createAndroidAppLifecycle } from './createAndroidAppLifecycle';
+import { createFakeNativeAppState } from './testing/createFakeNativeAppState';
 
 jest.unmock('react-native/Libraries/AppState/AppState');
 
-NativeModules.AppState = {
-  getConstants: () => ({ initialAppState: 'background' }),
-  getCurrentAppState: jest.fn(),
-  addListener: jest.fn(),
-  removeListeners: jest.fn(),
-};
+NativeModules.AppState = createFakeNativeAppState();
 
 const lifecycle = createAndroidAppLifecycle();
 
