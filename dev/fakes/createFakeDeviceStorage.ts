@@ -1,4 +1,5 @@
-import type { Artwork, AudioTags, MediaFile, MountedVolume } from '../../src/platform/MediaLibrary';
+import type { AudioTags } from '../../src/lib/AudioTags';
+import type { Artwork, MediaFile, MountedVolume } from '../../src/platform/MediaLibrary';
 
 export interface FakeFile extends AudioTags {
   /** Defaults to `internal`. */

@@ -7,6 +7,8 @@ import {
   ReadAheadTokenizer,
 } from 'strtok3';
 
+import type { AudioTags } from './AudioTags';
+
 export const TAG_RANGE_BYTES = 64 * 1024;
 /** Ends the search for audio frames in a large file that holds none. */
 export const MAX_TAG_READ_BYTES = 16 * 1024 * 1024;
@@ -16,15 +18,6 @@ export interface RangeFile {
   sizeBytes: number;
   /** Returns fewer than `length` bytes only at the end of the file. */
   readRange(position: number, length: number): Promise<Uint8Array>;
-}
-
-interface ParsedTags {
-  title?: string;
-  artist?: string;
-  album?: string;
-  durationMs?: number;
-  discNo?: number;
-  trackNo?: number;
 }
 
 class RangeTokenizer extends AbstractRandomAccessTokenizer {
@@ -63,7 +56,7 @@ class RangeTokenizer extends AbstractRandomAccessTokenizer {
   }
 }
 
-function selectTags({ common, format }: IAudioMetadata): ParsedTags {
+function selectTags({ common, format }: IAudioMetadata): AudioTags {
   return {
     title: common.title,
     artist: common.getArtist(),
@@ -75,7 +68,7 @@ function selectTags({ common, format }: IAudioMetadata): ParsedTags {
 }
 
 /** Resolves to no tags for malformed content, and rejects with the error of a failed read. */
-export async function readAudioTags(file: RangeFile): Promise<ParsedTags> {
+export async function readAudioTags(file: RangeFile): Promise<AudioTags> {
   const source = new RangeTokenizer(file);
   const tokenizer = new ReadAheadTokenizer(source, { windowSize: TAG_RANGE_BYTES });
   const metadata = await parseFromTokenizer(tokenizer, {

@@ -1,3 +1,4 @@
+import type { AudioTags } from '../lib/AudioTags';
 import type { Unsubscribe } from '../lib/createEmitter';
 import type { UsbStorage } from './UsbStorage';
 
@@ -15,15 +16,6 @@ export interface MountedVolume {
   label: string;
   /** The USB directory that the user granted: empty for the root, null without a grant. */
   grantedDirectoryPath: string | null;
-}
-
-export interface AudioTags {
-  title?: string;
-  artist?: string;
-  album?: string;
-  durationMs?: number;
-  discNo?: number;
-  trackNo?: number;
 }
 
 export interface MediaFile extends AudioTags {

@@ -1,4 +1,4 @@
-import type { AudioTags } from './MediaLibrary';
+import type { AudioTags } from '../lib/AudioTags';
 
 export interface UsbDirectoryEntry {
   name: string;

@@ -1,4 +1,4 @@
-import type { AudioTags } from '../../platform/MediaLibrary';
+import type { AudioTags } from '../../lib/AudioTags';
 import { removeExtension } from './fileNames';
 import type { PackedDirectory } from './libraryRecord';
 import { sortTracks } from './sortTracks';

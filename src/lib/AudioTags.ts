@@ -1,0 +1,8 @@
+export interface AudioTags {
+  title?: string;
+  artist?: string;
+  album?: string;
+  durationMs?: number;
+  discNo?: number;
+  trackNo?: number;
+}
