@@ -1,7 +1,7 @@
 import { createFakeKeyValueStore } from '../../../dev/fakes/createFakeKeyValueStore';
 import { MAX_PRESET_COUNT } from '../effects/EffectsPreset';
 import { MAX_PLAYLIST_ITEM_COUNT } from '../playlists/Playlist';
-import { createMediaLibrary, startServices } from '../playlists/testing/startServices';
+import { createMediaLibrary, startFakeDevice } from '../playlists/testing/startFakeDevice';
 import { getRecordKey } from '../storage/loadRecord';
 import { MAX_BACKUP_FILE_MB, parseBackup } from './backupFile';
 import { createBackup } from './testing/createBackup';
@@ -11,7 +11,7 @@ const C = 'internal/Music/c.mp3';
 const OLD_B = 'AAAA-1111/Music/b.mp3';
 const NEW_B = 'BBBB-2222/Music/b.mp3';
 
-const startPhone = (trackIds = [A, OLD_B, C]) => startServices(createMediaLibrary(trackIds));
+const startPhone = (trackIds = [A, OLD_B, C]) => startFakeDevice(createMediaLibrary(trackIds));
 
 async function exportBackup(app) {
   await app.backup.exportBackup();
@@ -23,7 +23,7 @@ describe('restoreBackup', () => {
     const app = await startPhone();
     expect(await app.backup.restoreBackup(createBackup())).toBe('restored');
     const { playlists, stations, presets, settings } = createBackup();
-    expect(await exportBackup(await app.restartServices())).toMatchObject({
+    expect(await exportBackup(await app.restartFakeDevice())).toMatchObject({
       playlists,
       settings,
       stations: {
@@ -92,7 +92,7 @@ describe('restoreBackup', () => {
     const expected = await exportBackup(app);
     app.platform.keyValueStore.setWritesFailing(true);
     expect(await app.backup.restoreBackup(createBackup())).toBe('writeFailed');
-    expect(await exportBackup(await app.restartServices())).toEqual(expected);
+    expect(await exportBackup(await app.restartFakeDevice())).toEqual(expected);
   });
 });
 
@@ -115,7 +115,7 @@ describe('tracks on a new phone', () => {
   it('finds a track that is copied to the phone after the restore and a restart', async () => {
     const firstRun = await startPhone([A]);
     await firstRun.backup.restoreBackup(createBackup());
-    const app = await firstRun.restartServices();
+    const app = await firstRun.restartFakeDevice();
     const [copiedId] = app.platform.mediaLibrary.addFiles([{ relativePath: 'Music/b.mp3' }]);
     await app.rescanLibrary();
     expect(app.getContents()).toEqual({ Café: [A, copiedId] });
@@ -126,7 +126,7 @@ describe('files', () => {
   it('exportBackup writes no incomplete backup while the playlists are unreadable', async () => {
     const keyValueStore = createFakeKeyValueStore();
     keyValueStore.unreadableKeys.add(getRecordKey('playlists'));
-    const { backup, platform } = await startServices(createMediaLibrary([A]), keyValueStore);
+    const { backup, platform } = await startFakeDevice(createMediaLibrary([A]), keyValueStore);
     expect(await backup.exportBackup()).toBe('unavailable');
     expect(platform.fileStore.exportedFiles).toEqual([]);
   });

@@ -2,13 +2,13 @@ import fc from 'fast-check';
 
 import { createFakeMediaLibrary } from '../../../dev/fakes/createFakeMediaLibrary';
 import { getTrackIds, MAX_PLAYLIST_ITEM_COUNT } from './Playlist';
-import { createMediaLibrary, startServices } from './testing/startServices';
+import { createMediaLibrary, startFakeDevice } from './testing/startFakeDevice';
 
 const A = 'internal/Music/a.mp3';
 const CAFE = 'internal/Music/Café.mp3';
 
 async function importContent(content, file = {}) {
-  const app = await startServices(createMediaLibrary([A, CAFE]));
+  const app = await startFakeDevice(createMediaLibrary([A, CAFE]));
   app.platform.fileStore.setPickedFile({ path: 'Download/Run.m3u', content, ...file });
   return { ...app, result: await app.playlists.importPlaylist('Imported') };
 }
@@ -105,14 +105,14 @@ describe('importPlaylist', () => {
 describe('exportPlaylist', () => {
   it('writes extended M3U with absolute paths, and a line break in a title as a space', async () => {
     const file = { relativePath: 'a.mp3', title: 'A\r\n/b.mp3', artist: 'X', durationMs: 61_400 };
-    const app = await startServices(createFakeMediaLibrary({ files: [file] }));
+    const app = await startFakeDevice(createFakeMediaLibrary({ files: [file] }));
     expect((await exportPlaylist(app, 'Run', ['internal/a.mp3'])).text).toBe(
       '#EXTM3U\n#PLAYLIST:Run\n#EXTINF:61,X - A /b.mp3\n/storage/emulated/0/a.mp3\n',
     );
   });
 
   it('replaces characters that a file name cannot hold', async () => {
-    const app = await startServices(createMediaLibrary([A]));
+    const app = await startFakeDevice(createMediaLibrary([A]));
     expect((await exportPlaylist(app, '../AC/DC: live?', [A])).fileName).toBe(
       '_._AC_DC_ live_.m3u',
     );
@@ -131,7 +131,7 @@ describe('exportPlaylist', () => {
       'internal/Музыка/ #曲 .mp3',
     ];
     const trackIds = [...presentIds, A, 'internal/Music/missing.mp3'];
-    const app = await startServices(createMediaLibrary(presentIds));
+    const app = await startFakeDevice(createMediaLibrary(presentIds));
     const { text } = await exportPlaylist(app, 'AC/DC', trackIds);
     await app.playlists.renamePlaylist(app.playlists.searchPlaylists('AC')[0].id, 'Original');
 
@@ -142,7 +142,7 @@ describe('exportPlaylist', () => {
   });
 
   it('shows an error notice when the write fails', async () => {
-    const app = await startServices(createMediaLibrary([A]));
+    const app = await startFakeDevice(createMediaLibrary([A]));
     app.platform.fileStore.setWritesFailing(true);
     await exportPlaylist(app, 'Run', [A]);
     expect(app.getNotice()).toMatchObject({ messageKey: 'playlists.exportFailed', isError: true });

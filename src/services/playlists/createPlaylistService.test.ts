@@ -1,12 +1,12 @@
 import { createFakeKeyValueStore } from '../../../dev/fakes/createFakeKeyValueStore';
 import { getRecordKey } from '../storage/loadRecord';
 import { MAX_PLAYLIST_COUNT, MAX_PLAYLIST_ITEM_COUNT, MAX_TOTAL_ITEM_COUNT } from './Playlist';
-import { createMediaLibrary, startServices } from './testing/startServices';
+import { createMediaLibrary, startFakeDevice } from './testing/startFakeDevice';
 
 const [A, B, C, D] = ['a', 'b', 'c', 'd'].map((name) => `internal/Music/${name}.mp3`);
 
 async function startWithPlaylist(trackIds = [A, B, C]) {
-  const app = await startServices(createMediaLibrary([A, B, C, D]));
+  const app = await startFakeDevice(createMediaLibrary([A, B, C, D]));
   const { playlist } = await app.playlists.createPlaylist('Run', trackIds);
   return { ...app, id: playlist.id, itemIds: playlist.items.map((item) => item.id) };
 }
@@ -144,7 +144,7 @@ describe('limits', () => {
 describe('storage', () => {
   it('gives a playlist created after a restart a new id', async () => {
     const app = await startWithPlaylist();
-    const { playlists } = await app.restartServices();
+    const { playlists } = await app.restartFakeDevice();
     expect((await playlists.createPlaylist('Walk')).playlist.id).not.toBe(app.id);
   });
 
@@ -155,13 +155,13 @@ describe('storage', () => {
     await app.storage.waitUntilIdle();
     app.platform.keyValueStore.setWritesFailing(false);
     await app.platform.scheduler.advanceTime(60_000);
-    expect((await app.restartServices()).getContents().Run).toEqual([A, B, C, D]);
+    expect((await app.restartFakeDevice()).getContents().Run).toEqual([A, B, C, D]);
   });
 
   it('refuses edits while the stored playlists are unreadable', async () => {
     const keyValueStore = createFakeKeyValueStore();
     keyValueStore.unreadableKeys.add(getRecordKey('playlists'));
-    const { playlists } = await startServices(createMediaLibrary([A]), keyValueStore);
+    const { playlists } = await startFakeDevice(createMediaLibrary([A]), keyValueStore);
     expect(await playlists.createPlaylist('Run')).toEqual({ error: 'unavailable' });
   });
 });

@@ -1,5 +1,5 @@
 import { createFakeKeyValueStore } from '../../../dev/fakes/createFakeKeyValueStore';
-import { createMediaLibrary, startServices } from './testing/startServices';
+import { createMediaLibrary, startFakeDevice } from './testing/startFakeDevice';
 
 const INTERNAL = 'internal/Music/a.mp3';
 const SD = '1234-ABCD/Music/b.mp3';
@@ -7,7 +7,7 @@ const MOVED = 'internal/Archive/a.mp3';
 const CONTENTS = { Run: [INTERNAL, SD, INTERNAL] };
 
 async function startWithPlaylist() {
-  const app = await startServices(createMediaLibrary([INTERNAL, SD]));
+  const app = await startFakeDevice(createMediaLibrary([INTERNAL, SD]));
   await app.playlists.createPlaylist('Run', CONTENTS.Run);
   return { ...app, mediaLibrary: app.platform.mediaLibrary };
 }
@@ -21,12 +21,12 @@ it('keeps a 10,000-item playlist in a 50,000-track library across a restart', as
     { length: 10_000 },
     (_, index) => libraryIds[(index * 7919) % 50_000],
   );
-  const app = await startServices(createMediaLibrary(libraryIds));
+  const app = await startFakeDevice(createMediaLibrary(libraryIds));
   await app.playlists.createPlaylist('Long', trackIds);
 
   // With the scan failing, the tracks can only come from storage.
   app.platform.mediaLibrary.failOperation('list');
-  const restarted = await app.restartServices();
+  const restarted = await app.restartFakeDevice();
 
   expect(restarted.getContents()).toEqual({ Long: trackIds });
   expect(trackIds.filter((id) => restarted.library.getTrack(id).isMissing)).toEqual([]);
@@ -35,7 +35,7 @@ it('keeps a 10,000-item playlist in a 50,000-track library across a restart', as
 it('keeps the items of an SD card that mounts after the first scan', async () => {
   const app = await startWithPlaylist();
   app.mediaLibrary.unmountVolume('1234-ABCD');
-  const restarted = await app.restartServices();
+  const restarted = await app.restartFakeDevice();
   expect([restarted.getContents(), restarted.library.getTrack(SD).isMissing]).toEqual([
     CONTENTS,
     true,
@@ -61,7 +61,7 @@ it.each([
   changeDevice(app.mediaLibrary);
   await app.rescanLibrary();
   expect(app.playlists.store.getState().playlists).toBe(playlists);
-  expect((await app.restartServices()).getContents()).toEqual(CONTENTS);
+  expect((await app.restartFakeDevice()).getContents()).toEqual(CONTENTS);
 });
 
 it('keeps the title of an item whose file was deleted', async () => {
@@ -70,7 +70,7 @@ it('keeps the title of an item whose file was deleted', async () => {
   await app.rescanLibrary();
   app.mediaLibrary.removeFile(INTERNAL);
   await app.rescanLibrary();
-  const { library } = await app.restartServices();
+  const { library } = await app.restartFakeDevice();
   expect(library.getTrack(INTERNAL)).toMatchObject({ title: 'Amber Hills', isMissing: true });
 });
 
@@ -78,7 +78,7 @@ it('points every item of a moved file at its new path', async () => {
   const app = await startWithPlaylist();
   app.mediaLibrary.moveFile(INTERNAL, MOVED);
   await app.rescanLibrary();
-  expect((await app.restartServices()).getContents()).toEqual({ Run: [MOVED, SD, MOVED] });
+  expect((await app.restartFakeDevice()).getContents()).toEqual({ Run: [MOVED, SD, MOVED] });
 });
 
 it('loses no playlist when the process is killed after any write of a scan', async () => {
@@ -93,7 +93,7 @@ it('loses no playlist when the process is killed after any write of a scan', asy
 
   expect(snapshots.length).toBeGreaterThan(1);
   for (const snapshot of snapshots) {
-    const restarted = await startServices(app.mediaLibrary, createFakeKeyValueStore(snapshot));
+    const restarted = await startFakeDevice(app.mediaLibrary, createFakeKeyValueStore(snapshot));
     expect(restarted.getContents()).toEqual({ Run: [MOVED, SD, MOVED] });
   }
 });
@@ -126,7 +126,7 @@ it('restores the state of the last edit when the process is killed after any wri
 
   expect(checkpoints).toHaveLength(edits.length);
   for (const { values, expected } of checkpoints) {
-    const restarted = await startServices(app.mediaLibrary, createFakeKeyValueStore(values));
+    const restarted = await startFakeDevice(app.mediaLibrary, createFakeKeyValueStore(values));
     expect(restarted.getContents()).toEqual(expected);
   }
 });

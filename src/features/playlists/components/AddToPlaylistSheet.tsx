@@ -19,13 +19,16 @@ import { PlaylistArtwork } from './PlaylistArtwork';
 
 interface AddToPlaylistSheetProps {
   trackIds: readonly string[];
+  /** The playlist that the tracks come from, which is not offered. */
+  sourcePlaylistId?: string;
   onClose: () => void;
 }
 
 /** The sheet mounts all of its rows, so it starts with the most recently changed playlists. */
 const PAGE_LENGTH = 20;
 
-export function AddToPlaylistSheet({ trackIds, onClose }: AddToPlaylistSheetProps): ReactNode {
+export function AddToPlaylistSheet(props: AddToPlaylistSheetProps): ReactNode {
+  const { trackIds, sourcePlaylistId, onClose } = props;
   const styles = useStyles();
   const { playlists } = useServices();
   const { translate } = useTranslator();
@@ -36,7 +39,8 @@ export function AddToPlaylistSheet({ trackIds, onClose }: AddToPlaylistSheetProp
 
   if (isCreating) return <CreatePlaylistDialog trackIds={trackIds} onClose={onClose} />;
 
-  const shownPlaylists = [...allPlaylists]
+  const targets = allPlaylists.filter(({ id }) => id !== sourcePlaylistId);
+  const shownPlaylists = targets
     .sort((first, second) => second.updatedAtMs - first.updatedAtMs)
     .slice(0, shownCount);
 
@@ -79,7 +83,7 @@ export function AddToPlaylistSheet({ trackIds, onClose }: AddToPlaylistSheetProp
           onPress={() => addTracks(playlist.id)}
         />
       ))}
-      {allPlaylists.length > shownCount && (
+      {targets.length > shownCount && (
         <Button
           label={translate('playlists.showMore')}
           style={styles.inset}

@@ -36,7 +36,11 @@ export function PlaylistHeader(props: PlaylistHeaderProps): ReactNode {
   const isNameShort = playlist.name.length <= MAX_DISPLAY_NAME_LENGTH && !isLargeText;
 
   return (
-    <CollectionHeader tint={tint} style={styles.header} onLayout={onLayout}>
+    <CollectionHeader
+      tint={tint}
+      style={[styles.header, !hasItems && styles.emptyHeader]}
+      onLayout={onLayout}
+    >
       {hasArtwork && (
         <PlaylistArtwork playlist={playlist} size={ARTWORK_SIZE} borderRadius={radius.sheet} />
       )}
@@ -76,6 +80,7 @@ export function PlaylistHeader(props: PlaylistHeaderProps): ReactNode {
 
 const useStyles = createStyles(({ spacing }) => ({
   header: { alignItems: 'center', gap: spacing.lg },
+  emptyHeader: { paddingBottom: spacing.xxl * 2 },
   texts: { alignSelf: 'stretch', gap: spacing.xs },
   button: { minWidth: 116 },
 }));

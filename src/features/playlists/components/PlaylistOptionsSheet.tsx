@@ -37,8 +37,15 @@ export function PlaylistOptionsSheet(props: PlaylistOptionsSheetProps): ReactNod
     void playlists.deletePlaylist(playlist.id);
   }
 
-  if (step === 'copy')
-    return <AddToPlaylistSheet trackIds={getTrackIds(playlist)} onClose={onClose} />;
+  if (step === 'copy') {
+    return (
+      <AddToPlaylistSheet
+        trackIds={getTrackIds(playlist)}
+        sourcePlaylistId={playlist.id}
+        onClose={onClose}
+      />
+    );
+  }
   if (step === 'rename') return <RenamePlaylistDialog playlist={playlist} onClose={onClose} />;
   if (step === 'delete') {
     return (

@@ -5,7 +5,7 @@ import {
 } from '../../../../dev/fakes/createFakeMediaLibrary';
 import { createFakePlatform } from '../../../../dev/fakes/createFakePlatform';
 import { createFakeScheduler } from '../../../../dev/fakes/createFakeScheduler';
-import { createServices } from '../../createServices';
+import { startServices } from '../../../../tests/support/startServices';
 import { parseLibraryId } from '../../library/libraryIds';
 import { getTrackIds } from '../Playlist';
 
@@ -19,13 +19,12 @@ export function createMediaLibrary(trackIds: readonly string[]): FakeMediaLibrar
 }
 
 /** Starts the real services on a fake phone and waits for the first scan. */
-export async function startServices(
+export async function startFakeDevice(
   mediaLibrary: FakeMediaLibrary,
   keyValueStore = createFakeKeyValueStore(),
 ) {
   const platform = { ...createFakePlatform(createFakeScheduler()), mediaLibrary, keyValueStore };
-  const services = createServices(platform);
-  await services.restoration;
+  const services = await startServices(platform);
 
   async function rescanLibrary() {
     await services.library.rescanLibrary();
@@ -46,9 +45,9 @@ export async function startServices(
           .playlists.map((playlist) => [playlist.name, getTrackIds(playlist)]),
       ),
     getNotice: () => services.notices.store.getState().notice,
-    async restartServices() {
+    async restartFakeDevice() {
       await services.storage.waitUntilIdle();
-      return startServices(mediaLibrary, createFakeKeyValueStore(new Map(keyValueStore.values)));
+      return startFakeDevice(mediaLibrary, createFakeKeyValueStore(new Map(keyValueStore.values)));
     },
   };
 }
