@@ -1,7 +1,6 @@
+import { withDangerousMod, type ConfigPlugin } from 'expo/config-plugins';
 import { cpSync } from 'node:fs';
 import path from 'node:path';
-
-import { withDangerousMod, type ConfigPlugin } from 'expo/config-plugins';
 
 /** Media3 uses the app's drawable of this name in place of its generic play icon. */
 const DRAWABLE_PATH = 'app/src/main/res/drawable/media3_notification_small_icon.xml';

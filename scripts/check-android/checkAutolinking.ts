@@ -1,10 +1,10 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
+import { BLOCKED_PERMISSIONS, REQUESTED_PERMISSIONS } from './expectedManifest';
 import { findDifferentNames, findMissingNames, matchNames } from './nameSets';
 import { listModuleDirectories, PROJECT_DIRECTORY, readText } from './projectFiles';
 import { resolveAutolinking, type LinkedLibrary } from './resolveAutolinking';
-import { BLOCKED_PERMISSIONS, REQUESTED_PERMISSIONS } from './expectedManifest';
 
 function listNativePackages(): string[] {
   const dependencyNames = Object.keys(JSON.parse(readText('package.json')).dependencies);

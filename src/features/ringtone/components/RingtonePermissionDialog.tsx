@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { Dialog } from '../../../components/Dialog';
-import { useServices } from '../../../components/useServices';
+import { useServices } from '../../../components/ServicesContext';
 import { useTranslator } from '../../../components/useTranslator';
 
 /** Explains the "modify system settings" permission before the system's screen opens. */
