@@ -39,7 +39,7 @@ const ERROR_CAUSE_KEYS: Record<BoardErrorCause, TranslationKey> = {
 
 export function ConnectionStatus(): ReactNode {
   const styles = useStyles();
-  const { iconSize } = useTheme();
+  const { iconSize, isLargeText } = useTheme();
   const { translate } = useTranslator();
   const connectionState = useBoardState('connectionState');
   const errorCause = useBoardState('errorCause');
@@ -53,8 +53,8 @@ export function ConnectionStatus(): ReactNode {
   return (
     <View accessible style={styles.status}>
       <View style={styles.stateRow}>
-        <Icon name={icon} size={iconSize.trailing} color={color} />
-        <AppText variant="rowTitle" color={color}>
+        {!isLargeText && <Icon name={icon} size={iconSize.trailing} color={color} />}
+        <AppText variant="rowTitle" color={color} align="center">
           {stateText}
         </AppText>
       </View>

@@ -18,7 +18,7 @@ function PairedDeviceRow({ device }: { device: PairedDevice }): ReactNode {
   const { board } = useServices();
   const { translate } = useTranslator();
 
-  const connectButton = (
+  const connectButton = !device.isLowEnergyOnly && (
     <Button
       variant="accent"
       isCompact

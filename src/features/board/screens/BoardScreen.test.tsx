@@ -71,6 +71,15 @@ test('headphones are listed only after "Show all"', async () => {
   expect(screen.getByText('Studio headphones')).toBeOnTheScreen();
 });
 
+test('an LE-only device is listed without a Connect button', async () => {
+  const { pressControl } = await renderBoardScreen();
+
+  await pressControl(/^Show all/);
+
+  expect(screen.getByText('Running watch')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Connect to Running watch')).toBeNull();
+});
+
 test.each([
   ['Connected', {}],
   ['Connecting…', { connectDelayMs: 5000 }],
