@@ -15,12 +15,12 @@ import { getStationKey, StationRow } from './StationRow';
 
 interface CustomTabProps {
   /** Scrolls with the content. */
-  banner?: ReactNode;
+  controls?: ReactNode;
   onAdd: () => void;
   onEdit: (station: Station) => void;
 }
 
-export function CustomTab({ banner, onAdd, onEdit }: CustomTabProps): ReactNode {
+export function CustomTab({ controls, onAdd, onEdit }: CustomTabProps): ReactNode {
   const { radio } = useServices();
   const { translate } = useTranslator();
   const stations = useStore(radio.store, (state) => state.customStations);
@@ -38,7 +38,7 @@ export function CustomTab({ banner, onAdd, onEdit }: CustomTabProps): ReactNode 
   if (stations.length === 0) {
     return (
       <ScrollContent>
-        {banner}
+        {controls}
         <EmptyState
           icon="link-outline"
           title={translate('radio.noCustomTitle')}
@@ -51,7 +51,7 @@ export function CustomTab({ banner, onAdd, onEdit }: CustomTabProps): ReactNode 
 
   const header = (
     <>
-      {banner && <GutterView>{banner}</GutterView>}
+      {controls && <GutterView>{controls}</GutterView>}
       <ListHeading text={translate('radio.stationCount', { count: stations.length })} />
     </>
   );

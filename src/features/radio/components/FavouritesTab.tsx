@@ -17,12 +17,12 @@ import { getStationKey, StationRow } from './StationRow';
 
 interface FavouritesTabProps {
   /** Scrolls with the content. */
-  banner?: ReactNode;
+  controls?: ReactNode;
   /** Absent while offline. */
   onOpenSearch?: () => void;
 }
 
-export function FavouritesTab({ banner, onOpenSearch }: FavouritesTabProps): ReactNode {
+export function FavouritesTab({ controls, onOpenSearch }: FavouritesTabProps): ReactNode {
   const { radio } = useServices();
   const { translate } = useTranslator();
   const favourites = useStore(radio.store, (state) => state.favourites);
@@ -56,7 +56,7 @@ export function FavouritesTab({ banner, onOpenSearch }: FavouritesTabProps): Rea
   if (favourites.length === 0) {
     return (
       <ScrollContent>
-        {banner}
+        {controls}
         <EmptyState
           icon="star-outline"
           title={translate('radio.noFavouritesTitle')}
@@ -69,7 +69,7 @@ export function FavouritesTab({ banner, onOpenSearch }: FavouritesTabProps): Rea
 
   const header = (
     <>
-      {banner && <GutterView>{banner}</GutterView>}
+      {controls && <GutterView>{controls}</GutterView>}
       <ListHeading text={translate('radio.stationCount', { count: favourites.length })}>
         {canReorder && (
           <Button

@@ -43,7 +43,7 @@ function getGenreIcon(tag: string): IconName {
 
 export const GenreTiles = memo(function GenreTiles({ tags, onSelect }: GenreTilesProps): ReactNode {
   const styles = useStyles();
-  const { textScale } = useTheme();
+  const { isLargeText, textScale } = useTheme();
   const [size, onLayout] = useLayoutSize();
   const fittingCount = size ? Math.floor(size.width / (MIN_TILE_WIDTH * textScale)) : 2;
   const columnCount = clampNumber(fittingCount, 1, MAX_COLUMN_COUNT);
@@ -58,9 +58,11 @@ export const GenreTiles = memo(function GenreTiles({ tags, onSelect }: GenreTile
             onPress={() => onSelect(tag)}
           >
             <GradientTile seedText={tag} style={styles.tile}>
-              <View style={styles.icon}>
-                <Icon name={getGenreIcon(tag)} size={TILE_ICON_SIZE} color="onTile" />
-              </View>
+              {!isLargeText && (
+                <View style={styles.icon}>
+                  <Icon name={getGenreIcon(tag)} size={TILE_ICON_SIZE} color="onTile" />
+                </View>
+              )}
               <AppText variant="header" color="onTile">
                 {formatTag(tag)}
               </AppText>

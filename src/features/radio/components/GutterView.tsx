@@ -9,5 +9,5 @@ export function GutterView({ children }: { children: ReactNode }): ReactNode {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  column: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+  column: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
 }));

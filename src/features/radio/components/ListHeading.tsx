@@ -19,5 +19,5 @@ export function ListHeading({ text, children }: { text: string; children?: React
 
 const useStyles = createStyles(({ spacing }) => ({
   heading: { paddingLeft: spacing.gutter, paddingRight: spacing.xs },
-  text: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  text: { paddingTop: spacing.md, paddingBottom: spacing.sm },
 }));

@@ -1,4 +1,4 @@
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect, useIsFocused } from 'expo-router';
 import { type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
@@ -7,8 +7,10 @@ import type { ListHandle } from '../../../components/list/ListProps';
 import { VirtualList } from '../../../components/list/VirtualList';
 import { useServices } from '../../../components/ServicesContext';
 import { TextField } from '../../../components/TextField';
+import { useDismissAction } from '../../../components/useDismissAction';
 import { useTranslator } from '../../../components/useTranslator';
 import type { Station } from '../../../services/radio/Station';
+import { useTheme } from '../../../theme/useTheme';
 import { createRadioSource } from '../radioTabLabels';
 import { DirectoryStatusView } from './DirectoryStatusView';
 import { GenreChips } from './GenreChips';
@@ -19,16 +21,19 @@ import { getStationKey, StationRow } from './StationRow';
 
 const NO_STATIONS: Station[] = [];
 
-export function SearchTab(): ReactNode {
+/** `controls` scroll with the content. */
+export function SearchTab({ controls }: { controls?: ReactNode }): ReactNode {
   const { playback, radio } = useServices();
   const { search } = radio;
   const { translate } = useTranslator();
+  const { isLargeText } = useTheme();
   const state = useStore(search.store);
   const { query, tag, tags, stations, directoryStatus } = state;
   const listRef = useRef<ListHandle>(null);
 
   useFocusEffect(useCallback(() => void search.loadDirectory(), [search]));
   useEffect(() => listRef.current?.scrollToTop(), [tag]);
+  useDismissAction(() => search.setTag(null), useIsFocused() && tag !== null);
 
   const playStation = useCallback(
     (station: Station) => {
@@ -45,9 +50,11 @@ export function SearchTab(): ReactNode {
   const header = (
     <>
       <GutterView>
+        {controls}
         <TextField
           isSearch
           label={translate('radio.searchStations')}
+          placeholder={translate(isLargeText ? 'radio.searchTab' : 'radio.searchStations')}
           value={query}
           onChangeText={search.setQuery}
         />

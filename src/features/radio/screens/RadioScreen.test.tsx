@@ -34,6 +34,13 @@ describe('Search', () => {
     expect(screen.getByRole('radio', { name: 'Classical' })).toBeChecked();
   });
 
+  test('Esc in a genre returns to the tiles', async () => {
+    const app = await openSearchTab();
+    await app.pressControl('Classical');
+    await app.pressKey('Escape');
+    expect(screen.getByText('Browse by genre')).toBeOnTheScreen();
+  });
+
   test('a query without a match in the genre offers to search all genres', async () => {
     const app = await openSearchTab();
     await app.pressControl('Classical');

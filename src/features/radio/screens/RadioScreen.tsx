@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Banner } from '../../../components/Banner';
@@ -12,6 +12,7 @@ import { useSetting } from '../../../components/useSetting';
 import { useTranslator } from '../../../components/useTranslator';
 import type { Station } from '../../../services/radio/Station';
 import { RADIO_TABS, type RadioTab } from '../../../services/settings/Settings';
+import { createStyles } from '../../../theme/createStyles';
 import { useTheme } from '../../../theme/useTheme';
 import { CustomStationDialog } from '../components/CustomStationDialog';
 import { CustomTab } from '../components/CustomTab';
@@ -20,14 +21,16 @@ import { GutterView } from '../components/GutterView';
 import { SearchTab } from '../components/SearchTab';
 import { RADIO_TAB_LABEL_KEYS } from '../radioTabLabels';
 
-/** The window height, divided by the text scale, below which the banner scrolls with the rows. */
-const MIN_HEIGHT_WITH_FIXED_BANNER = 560;
+/** The window height, divided by the text scale, below which the controls scroll with the rows. */
+const MIN_HEIGHT_WITH_FIXED_CONTROLS = 560;
 
 export function RadioScreen(): ReactNode {
+  const styles = useStyles();
   const { radio, settings } = useServices();
   const { translate } = useTranslator();
   const { textScale } = useTheme();
-  const isBannerFixed = useWindowDimensions().height / textScale >= MIN_HEIGHT_WITH_FIXED_BANNER;
+  const areControlsFixed =
+    useWindowDimensions().height / textScale >= MIN_HEIGHT_WITH_FIXED_CONTROLS;
   const isOnline = useStore(radio.store, (state) => state.isOnline);
   const isRestored = useStore(radio.store, (state) => state.isRestored);
   const storedTab = useSetting('radioTab');
@@ -40,31 +43,41 @@ export function RadioScreen(): ReactNode {
     const icon = isDisabled ? 'cloud-offline-outline' : undefined;
     return { value, label: translate(RADIO_TAB_LABEL_KEYS[value]), icon, isDisabled };
   });
-  const offlineBanner = !isOnline && (
-    <Banner
-      icon="cloud-offline-outline"
-      title={translate('radio.offlineTitle')}
-      message={translate('radio.offlineMessage')}
-    />
+  const controls = (
+    <View style={styles.controls}>
+      {!isOnline && (
+        <Banner
+          icon="cloud-offline-outline"
+          title={translate('radio.offlineTitle')}
+          message={translate('radio.offlineMessage')}
+        />
+      )}
+      <SegmentedControl
+        label={translate('navigation.radio')}
+        segments={segments}
+        value={tab}
+        onChange={openTab}
+      />
+    </View>
   );
 
   function renderTab(): ReactNode {
     if (!isRestored) return <SkeletonRows />;
-    const banner = !isBannerFixed && offlineBanner;
+    const scrollingControls = !areControlsFixed && controls;
     switch (tab) {
       case 'search':
-        return <SearchTab />;
+        return <SearchTab controls={scrollingControls} />;
       case 'favourites':
         return (
           <FavouritesTab
-            banner={banner}
+            controls={scrollingControls}
             onOpenSearch={isOnline ? () => openTab('search') : undefined}
           />
         );
       case 'custom':
         return (
           <CustomTab
-            banner={banner}
+            controls={scrollingControls}
             onAdd={() => setDialog({})}
             onEdit={(station) => setDialog({ station })}
           />
@@ -79,15 +92,7 @@ export function RadioScreen(): ReactNode {
         <IconButton icon="add" label={translate('radio.addStream')} onPress={() => setDialog({})} />
       }
     >
-      <GutterView>
-        {isBannerFixed && offlineBanner}
-        <SegmentedControl
-          label={translate('navigation.radio')}
-          segments={segments}
-          value={tab}
-          onChange={openTab}
-        />
-      </GutterView>
+      {areControlsFixed && <GutterView>{controls}</GutterView>}
       {renderTab()}
       {dialog && (
         <CustomStationDialog
@@ -99,3 +104,7 @@ export function RadioScreen(): ReactNode {
     </Screen>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({
+  controls: { gap: spacing.md },
+}));
