@@ -141,6 +141,7 @@ export function createEffectsService(dependencies: Dependencies): EffectsService
 
     setBandLevel(bandIndex, levelMb) {
       const { bandLevelsMb } = store.getState().settings;
+      if (bandLevelsMb[bandIndex] === levelMb) return;
       adjustLevels({
         bandLevelsMb: bandLevelsMb.map((level, index) => (index === bandIndex ? levelMb : level)),
       });

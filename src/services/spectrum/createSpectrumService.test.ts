@@ -85,6 +85,17 @@ describe('createSpectrumService', () => {
     expect(board.onFrame).toHaveBeenCalledTimes(10);
   });
 
+  it('keeps the session and delivers no frame while the next item loads', async () => {
+    const { addConsumer, scheduler, spectrumAnalyzer, store } = createFixture();
+    const { onFrame } = addConsumer();
+    await scheduler.advanceTime(120);
+    store.setState({ status: 'loading' });
+    onFrame.mockClear();
+    await scheduler.advanceTime(1000);
+    expect(spectrumAnalyzer.getOpenSessionCount()).toBe(1);
+    expect(onFrame).not.toHaveBeenCalled();
+  });
+
   it('holds one session after rapid pause and play', async () => {
     const { addConsumer, scheduler, spectrumAnalyzer, store } = createFixture();
     addConsumer();

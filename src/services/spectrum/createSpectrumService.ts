@@ -24,6 +24,12 @@ export function createSpectrumService(dependencies: Dependencies): SpectrumServi
   let failureCount = 0;
   let interruptDelay: (() => void) | undefined;
 
+  const isPlaying = (): boolean => playback.store.getState().status === 'playing';
+
+  function notifyIdle(): void {
+    for (const consumer of activeConsumers.keys()) consumer.onIdle?.();
+  }
+
   function waitForDelay(delayMs: number): Promise<void> {
     if (activeConsumers.size === 0) return Promise.resolve();
     return new Promise((resolve) => {
@@ -52,8 +58,8 @@ export function createSpectrumService(dependencies: Dependencies): SpectrumServi
         const intervalMs = Math.min(
           ...[...activeConsumers.keys()].map((consumer) => consumer.intervalMs),
         );
-        const frame = await session.readFrame(intervalMs);
-        if (frame) {
+        const frame = isPlaying() ? await session.readFrame(intervalMs) : null;
+        if (frame && isPlaying()) {
           failureCount = 0;
           deliverFrame(frame);
         }
@@ -72,7 +78,7 @@ export function createSpectrumService(dependencies: Dependencies): SpectrumServi
         await runSession();
       } catch {
         // The output stream fails when, for example, the audio route changes.
-        for (const consumer of activeConsumers.keys()) consumer.onIdle?.();
+        notifyIdle();
         const delayMs = RETRY_DELAYS_MS[failureCount++];
         if (delayMs === undefined) break;
         await waitForDelay(delayMs);
@@ -82,9 +88,12 @@ export function createSpectrumService(dependencies: Dependencies): SpectrumServi
   }
 
   function updateActiveConsumers(): void {
-    const isPlaying = playback.store.getState().status === 'playing';
+    // Opening a session is expensive, so a running one outlasts the loading of the next item.
+    const isLoading = isRunning && playback.store.getState().status === 'loading';
+    const hasAudio = isPlaying() || isLoading;
+    if (isLoading) notifyIdle();
     for (const consumer of consumers) {
-      const isActive = isPlaying && (consumer.runsInBackground || appLifecycle.isForeground());
+      const isActive = hasAudio && (consumer.runsInBackground || appLifecycle.isForeground());
       if (isActive && !activeConsumers.has(consumer)) activeConsumers.set(consumer, -Infinity);
       if (!isActive && activeConsumers.delete(consumer)) consumer.onIdle?.();
     }

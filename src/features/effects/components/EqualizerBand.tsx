@@ -31,7 +31,8 @@ export function EqualizerBand(props: EqualizerBandProps): ReactNode {
   const { effects, systemUi } = useServices();
   const translator = useTranslator();
   const styles = useStyles();
-  const [dragStartY, setDragStartY] = useState<number | null>(null);
+  /** During a drag, the handle's y in the plot minus the pointer's y in the window. */
+  const [dragOffsetY, setDragOffsetY] = useState<number | null>(null);
   const handleY = getLevelY(levelMb, layout);
   const frequency = formatFrequency(frequencyHz, translator);
   const levelText = formatLevel(levelMb, translator);
@@ -57,13 +58,14 @@ export function EqualizerBand(props: EqualizerBandProps): ReactNode {
   const pan = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .onBegin(() => setDragStartY(handleY))
+    .onBegin(({ absoluteY }) => setDragOffsetY(handleY - absoluteY))
     .onStart(() => systemUi.performHapticFeedback())
-    .onUpdate(({ translationY }) =>
-      effects.setBandLevel(bandIndex, getLevelAtY((dragStartY ?? handleY) + translationY, layout)),
-    )
+    .onUpdate(({ absoluteY }) => {
+      if (dragOffsetY === null) return;
+      effects.setBandLevel(bandIndex, getLevelAtY(absoluteY + dragOffsetY, layout));
+    })
     .onEnd(() => void effects.saveLevels())
-    .onFinalize(() => setDragStartY(null));
+    .onFinalize(() => setDragOffsetY(null));
 
   return (
     <Touchable {...adjustableProps} hasInsetRing style={[styles.column, { width }]}>
@@ -76,7 +78,7 @@ export function EqualizerBand(props: EqualizerBandProps): ReactNode {
         </GestureDetector>
         <GestureDetector gesture={pan}>
           <View collapsable={false} style={[styles.handleTarget, { top: handleY - PLOT_INSET }]}>
-            {dragStartY !== null && <View style={styles.halo} />}
+            {dragOffsetY !== null && <View style={styles.halo} />}
             <View style={styles.handle} />
           </View>
         </GestureDetector>

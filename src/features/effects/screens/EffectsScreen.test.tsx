@@ -55,6 +55,16 @@ describe('bands and sliders', () => {
     expect(getSlider('60 Hz band')).toHaveAccessibilityValue({ text: '−1 dB' });
   });
 
+  it('with large text the row of a band adjusts that band', async () => {
+    const { platform, runAction } = await renderApp({
+      path,
+      prepareServices: ({ settings }) => settings.updateSettings({ textScale: 2 }),
+    });
+    await runAction(() => incrementSlider('230 Hz'));
+    const { equalizer } = platform.audioEffects.getAttachedEffects();
+    expect(equalizer?.bandLevelsMb).toEqual([0, 100, 0, 0, 0]);
+  });
+
   it('stores an adjusted band and strength', async () => {
     const { platform, runAction } = await renderApp({ path });
     await runAction(() => incrementSlider('Bass boost'));

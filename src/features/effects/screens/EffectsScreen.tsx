@@ -9,8 +9,10 @@ import { useServices } from '../../../components/ServicesContext';
 import { SkeletonRows } from '../../../components/SkeletonRows';
 import { Switch } from '../../../components/Switch';
 import { useTranslator } from '../../../components/useTranslator';
+import { useTheme } from '../../../theme/useTheme';
 import { EditPresetsButton } from '../components/EditPresetsButton';
-import { Equalizer } from '../components/Equalizer';
+import { EqualizerGraph } from '../components/EqualizerGraph';
+import { EqualizerRows } from '../components/EqualizerRows';
 import { PresetChips } from '../components/PresetChips';
 import { StrengthSlider } from '../components/StrengthSlider';
 
@@ -57,6 +59,7 @@ function EffectControls({ isEnabled }: { isEnabled: boolean }): ReactNode {
   const { translate } = useTranslator();
   const layout = useStore(effects.store, (state) => state.equalizerLayout);
   const isAvailable = useStore(effects.store, (state) => state.isAvailable);
+  const Equalizer = useTheme().isLargeText ? EqualizerRows : EqualizerGraph;
 
   return (
     <>

@@ -55,6 +55,6 @@ export function DurationChips({ onCustomPress }: { onCustomPress: () => void }):
 
 const styles = StyleSheet.create({
   // The four quick chips fill a line, so that a check mark does not change where the row wraps.
-  quickChip: { flexGrow: 1, minWidth: '22%' },
+  quickChip: { flexGrow: 1, minWidth: '21%' },
   chip: { flexGrow: 1 },
 });

@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
     height: SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: 2 * STROKE_WIDTH,
+    paddingHorizontal: 2.5 * STROKE_WIDTH,
   },
   drawing: { ...StyleSheet.absoluteFill, transform: [{ rotate: '-90deg' }] },
 });

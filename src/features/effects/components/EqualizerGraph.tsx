@@ -16,11 +16,11 @@ import { EqualizerBand } from './EqualizerBand';
 import { EqualizerCurve } from './EqualizerCurve';
 
 /** The bands scroll sideways when they do not fit at a full touch target each. */
-export function Equalizer({ layout }: { layout: EqualizerLayout }): ReactNode {
+export function EqualizerGraph({ layout }: { layout: EqualizerLayout }): ReactNode {
   const { effects } = useServices();
   const translator = useTranslator();
   const styles = useStyles();
-  const { estimateTextWidth, isLargeText, touchTarget } = useTheme();
+  const { estimateTextWidth, touchTarget } = useTheme();
   const { bandLevelsMb, isEnabled } = useStore(effects.store, (state) => state.settings);
   const [viewport, onLayout] = useLayoutSize();
 
@@ -35,7 +35,7 @@ export function Equalizer({ layout }: { layout: EqualizerLayout }): ReactNode {
   return (
     <Card role="group" aria-label={translator.translate('effects.equalizer')}>
       <View style={styles.graph}>
-        {!isLargeText && <LevelAxis layout={layout} />}
+        <LevelAxis layout={layout} />
         <ScrollView horizontal persistentScrollbar onLayout={onLayout}>
           <View aria-hidden style={styles.curve}>
             <EqualizerCurve {...{ bandLevelsMb, layout, columnWidth, isEnabled }} />
@@ -84,7 +84,7 @@ const useStyles = createStyles(({ estimateTextWidth, spacing, typography }) => {
   const { lineHeight } = typography.caption;
   const plotTop = spacing.lg + lineHeight;
   return {
-    graph: { flexDirection: 'row', paddingRight: spacing.xs },
+    graph: { flexDirection: 'row' },
     curve: { position: 'absolute', top: plotTop },
     axis: { width: estimateTextWidth('+15', 'caption') + spacing.md, marginTop: plotTop },
     axisLabel: { position: 'absolute', right: 0, marginTop: -lineHeight / 2 },
