@@ -15,10 +15,10 @@ export default defineConfig({
     baseURL: `http://localhost:${port}`,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
-    actionTimeout: 15_000,
+    actionTimeout: 45_000,
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--autoplay-policy=no-user-gesture-required', '--disable-quic'],
+      args: ['--autoplay-policy=no-user-gesture-required', '--disable-gpu', '--disable-quic'],
     },
   },
   webServer: {

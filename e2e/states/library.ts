@@ -1,11 +1,9 @@
-import { DEMO_ALBUM_DIRECTORY_ID } from '../../dev/demo/demoLibrary';
-import { encodeRouteParam } from '../../src/lib/routeParam';
+import { DEMO_ALBUM_PATH, getDirectoryPath } from '../../tests/support/demoAlbum';
 import type { PreviewPage } from '../support/openPreview';
 import type { ScreenState } from '../support/ScreenState';
 
-const getDirectoryPath = (id: string) => `/directories/browse?id=${encodeRouteParam(id)}`;
 const ROOT = { path: '/directories' };
-const ALBUM = { path: getDirectoryPath(DEMO_ALBUM_DIRECTORY_ID), scenarios: ['playing'] };
+const ALBUM = { path: DEMO_ALBUM_PATH, scenarios: ['playing'] };
 
 const openTrackOptions = ({ getControl }: PreviewPage) =>
   getControl('common.optionsFor', { name: 'Cast Off' }).click();

@@ -31,7 +31,7 @@ export const SCREEN_STATES: ScreenState[] = [
   {
     name: 'player-missing',
     async reachState(preview) {
-      await playDirectory(preview, DEMO_USB_VOLUME_ID);
+      await playDirectory(preview, `${DEMO_USB_VOLUME_ID}/Music/Motorway Choir`);
       await preview.getControl('common.pause').waitFor();
       await preview.page.evaluate(
         (volumeId) => window.foldtone.platform.mediaLibrary.unmountVolume(volumeId),
@@ -49,16 +49,9 @@ export const SCREEN_STATES: ScreenState[] = [
     scenarios: ['playing'],
     reachState: ({ page }) =>
       page.evaluate(() => {
-        // A notice whose parameters cannot be read makes the snackbar throw once while rendering.
-        const { notices } = window.foldtone.services;
-        const notice = {
-          messageKey: 'common.loading',
-          get params() {
-            notices.dismissNotice(notice);
-            throw new Error('Render error of the player-render-error state');
-          },
-        };
-        notices.showNotice(notice);
+        // React cannot render an object as text, so the Player's header throws.
+        const { store } = window.foldtone.services.playback;
+        store.setState({ source: { kind: 'directory', name: { invalid: true } } });
       }),
   },
 ];

@@ -22,5 +22,6 @@ export async function openScreenState(
     settings: { ...settings, ...state.settings },
   });
   await state.reachState?.(preview);
+  await page.evaluate(() => document.fonts.ready);
   await page.waitForTimeout(TRANSITION_TIMEOUT_MS);
 }

@@ -1,5 +1,10 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { Dimensions } from 'react-native';
+
+// React Native's preset has a tablet-sized window with text at 200%.
+beforeEach(() => Dimensions.set({ window: { width: 390, height: 844, scale: 2, fontScale: 1 } }));
+
 // Jest has no `require.context`, so expo-router's own replacement lists the real route files.
 jest.mock('../../src/routeContext', () => ({
   routeContext: jest

@@ -18,11 +18,6 @@ export function openPlaylist(playlistId: string): void {
   router.push(`/playlists/${playlistId}`, { withAnchor: true });
 }
 
-/** Shows the Player tab's first screen, which on a wide window is the Queue. */
-export function openPlayer(): void {
-  router.dismissTo('/');
-}
-
 export function openQueue(): void {
   router.navigate('/queue');
 }

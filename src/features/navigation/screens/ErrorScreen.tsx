@@ -12,6 +12,12 @@ import { openBugReport } from '../../../services/settings/openBugReport';
 import { useTheme } from '../../../theme/useTheme';
 import { NoticeSnackbar } from '../components/NoticeSnackbar';
 
+/** Lets the screen render before the insets are known; the router's own provider is gone by now. */
+const UNMEASURED_METRICS = {
+  frame: { x: 0, y: 0, width: 0, height: 0 },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
+
 export function ErrorScreen({ onRetry }: { onRetry: () => void }): ReactNode {
   const services = useServices();
   const { playback } = services;
@@ -20,7 +26,7 @@ export function ErrorScreen({ onRetry }: { onRetry: () => void }): ReactNode {
   const hasNowPlaying = useStore(playback.store, (state) => state.nowPlaying !== null);
   const isPlayIntended = useStore(playback.store, (state) => state.isPlayIntended);
   return (
-    <SafeAreaProvider>
+    <SafeAreaProvider initialMetrics={UNMEASURED_METRICS}>
       <SafeAreaView style={{ flex: 1, backgroundColor: colors.background }}>
         <ScrollContent>
           <EmptyState

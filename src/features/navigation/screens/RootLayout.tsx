@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../../theme/useTheme';
 import { GlobalShortcuts } from '../../keyboard/components/GlobalShortcuts';
+import { RingtonePermissionDialog } from '../../ringtone/components/RingtonePermissionDialog';
 import { NavigationThemeProvider } from '../components/NavigationThemeProvider';
 import { NoticeSnackbar } from '../components/NoticeSnackbar';
 import { SetBottomBarHeightContext } from '../components/SetBottomBarHeightContext';
@@ -37,6 +38,7 @@ export function RootLayout(): ReactNode {
                   options={{ presentation: 'transparentModal', animation: 'none' }}
                 />
               </Stack>
+              <RingtonePermissionDialog />
             </Portal.Host>
           </SetBottomBarHeightContext>
         </NavigationThemeProvider>

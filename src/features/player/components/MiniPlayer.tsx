@@ -9,7 +9,7 @@ import { useTranslator } from '../../../components/useTranslator';
 import type { NowPlaying } from '../../../services/playback/PlaybackService';
 import { createStyles } from '../../../theme/createStyles';
 import { useTheme } from '../../../theme/useTheme';
-import { openPlayer } from '../../navigation/routes';
+import { useOpenPlayer } from '../../navigation/hooks/useOpenPlayer';
 import { useNowPlayingText } from '../hooks/useNowPlayingText';
 import { useNowPlayingTint } from '../hooks/useNowPlayingTint';
 import { MiniPlayerProgress } from './MiniPlayerProgress';
@@ -26,6 +26,7 @@ export function MiniPlayer({ nowPlaying }: { nowPlaying: NowPlaying }): ReactNod
   const { playback } = useServices();
   const { translate } = useTranslator();
   const { title, shortSubtitle } = useNowPlayingText(nowPlaying);
+  const openPlayer = useOpenPlayer();
   const tint = useNowPlayingTint(nowPlaying);
   return (
     <View style={[styles.bar, { backgroundColor: tint.surface }]}>

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { IconButton } from '../../../components/IconButton';
 import { useServices } from '../../../components/ServicesContext';
@@ -8,8 +7,6 @@ import { ToggleIconButton } from '../../../components/ToggleIconButton';
 import { useTranslator } from '../../../components/useTranslator';
 import type { TranslationKey } from '../../../i18n/TranslationKey';
 import type { RepeatMode } from '../../../services/playback/PlaybackService';
-import { selectIsFavourite } from '../../../services/radio/RadioService';
-import type { Station } from '../../../services/radio/Station';
 import { useTheme } from '../../../theme/useTheme';
 import { usePlayback } from '../hooks/usePlayback';
 
@@ -41,21 +38,6 @@ export function RepeatButton(): ReactNode {
       label={useTranslator().translate(REPEAT_MODE_KEYS[repeatMode])}
       isOn={repeatMode !== 'off'}
       onPress={playback.cycleRepeatMode}
-    />
-  );
-}
-
-export function FavouriteButton({ station }: { station: Station }): ReactNode {
-  const { radio } = useServices();
-  const isFavourite = useStore(radio.store, (state) => selectIsFavourite(state, station.id));
-  return (
-    <IconButton
-      role="switch"
-      aria-checked={isFavourite}
-      icon={isFavourite ? 'star' : 'star-outline'}
-      color={isFavourite ? 'accent' : 'textSecondary'}
-      label={useTranslator().translate('player.favourite')}
-      onPress={() => radio.toggleFavourite(station)}
     />
   );
 }

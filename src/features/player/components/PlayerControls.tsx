@@ -8,7 +8,8 @@ import { useTranslator } from '../../../components/useTranslator';
 import type { NowPlaying } from '../../../services/playback/PlaybackService';
 import { createStyles } from '../../../theme/createStyles';
 import { useIsWideWindow } from '../../navigation/hooks/useIsWideWindow';
-import { openEffects, openPlayer, openQueue } from '../../navigation/routes';
+import { useOpenPlayer } from '../../navigation/hooks/useOpenPlayer';
+import { openEffects, openQueue } from '../../navigation/routes';
 import { SleepTimerChip } from '../../sleep-timer/components/SleepTimerChip';
 import { useNowPlayingText } from '../hooks/useNowPlayingText';
 import { PositionBar } from './PositionBar';
@@ -21,6 +22,7 @@ export function PlayerControls({ nowPlaying }: { nowPlaying: NowPlaying }): Reac
   const { translate } = useTranslator();
   const { title, subtitle } = useNowPlayingText(nowPlaying);
   const isWide = useIsWideWindow();
+  const openPlayer = useOpenPlayer();
   const station = nowPlaying.kind === 'station' ? nowPlaying.station : undefined;
   return (
     <View style={styles.controls}>
@@ -35,21 +37,23 @@ export function PlayerControls({ nowPlaying }: { nowPlaying: NowPlaying }): Reac
       {station ? <StreamStatusBar /> : <PositionBar isDisabled={nowPlaying.isMissing} />}
       <TransportControls station={station} />
       <VolumeSlider />
-      <ButtonRow justify="center" style={styles.shortcuts}>
-        <Button
-          isCompact
-          icon="list"
-          label={translate('player.queue')}
-          onPress={isWide ? openPlayer : openQueue}
-        />
-        <Button
-          isCompact
-          icon="options-outline"
-          label={translate('effects.title')}
-          onPress={openEffects}
-        />
-        <SleepTimerChip />
-      </ButtonRow>
+      <View style={styles.shortcuts}>
+        <ButtonRow justify="center">
+          <Button
+            isCompact
+            icon="list"
+            label={translate('player.queue')}
+            onPress={isWide ? openPlayer : openQueue}
+          />
+          <Button
+            isCompact
+            icon="options-outline"
+            label={translate('effects.title')}
+            onPress={openEffects}
+          />
+          <SleepTimerChip />
+        </ButtonRow>
+      </View>
     </View>
   );
 }
@@ -63,5 +67,5 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingVertical: spacing.sm,
   },
   texts: { gap: 2 },
-  shortcuts: { maxWidth: undefined, marginHorizontal: -spacing.md },
+  shortcuts: { marginHorizontal: -spacing.md },
 }));

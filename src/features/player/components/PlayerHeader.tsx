@@ -9,6 +9,7 @@ import type { TranslationKey } from '../../../i18n/TranslationKey';
 import type { QueueSource } from '../../../services/playback/PlaybackService';
 import { createStyles } from '../../../theme/createStyles';
 import { useTheme } from '../../../theme/useTheme';
+import { getRadioSourceLabelKey } from '../../radio/radioTabLabels';
 import { SearchButton } from '../../search/components/SearchButton';
 import { usePlayback } from '../hooks/usePlayback';
 import { PlayerOptionsSheet } from './PlayerOptionsSheet';
@@ -27,6 +28,8 @@ export function PlayerHeader(): ReactNode {
   const { isLargeText } = useTheme();
   const { translate } = useTranslator();
   const source = usePlayback('source');
+  const sourceName =
+    source?.kind === 'radio' ? translate(getRadioSourceLabelKey(source)) : source?.name;
   const [isOptionsOpen, setOptionsOpen] = useState(false);
   return (
     <View style={styles.bar}>
@@ -37,9 +40,9 @@ export function PlayerHeader(): ReactNode {
             {translate(SOURCE_KEYS[source.kind])}
           </AppText>
         )}
-        {source?.name && (
+        {sourceName && (
           <AppText variant="button" align="center" numberOfLines={1}>
-            {source.name}
+            {sourceName}
           </AppText>
         )}
       </View>

@@ -7,7 +7,8 @@ import { useTranslator } from '../../../components/useTranslator';
 import type { Station } from '../../../services/radio/Station';
 import { createStyles } from '../../../theme/createStyles';
 import { useTheme } from '../../../theme/useTheme';
-import { FavouriteButton, RepeatButton, ReturnToMusicButton, ShuffleButton } from './ModeButtons';
+import { FavouriteButton } from '../../radio/components/FavouriteButton';
+import { RepeatButton, ReturnToMusicButton, ShuffleButton } from './ModeButtons';
 import { PlayPauseButton } from './PlayPauseButton';
 
 const SHORT_WINDOW_HEIGHT = 700;

@@ -2,7 +2,6 @@ import { type ReactElement, type ReactNode, useCallback, useMemo, useState } fro
 import { Keyboard } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/list/ListRow';
 import { VirtualList } from '../../../components/list/VirtualList';
 import { useServices } from '../../../components/ServicesContext';
@@ -14,6 +13,7 @@ import { createStyles } from '../../../theme/createStyles';
 import { DirectoryOptionsSheet } from '../../library/components/DirectoryOptionsSheet';
 import { DirectoryRow } from '../../library/components/DirectoryRow';
 import { openDirectory, openPlaylist } from '../../navigation/routes';
+import { PlaylistArtwork } from '../../playlists/components/PlaylistArtwork';
 import { TrackListActions } from '../../track-options/components/TrackListActions';
 import { MAX_TRACK_RESULT_COUNT, type SearchResults } from '../hooks/useLibrarySearch';
 import { createSearchRows, type SearchRow } from './createSearchRows';
@@ -61,7 +61,7 @@ export function SearchResultList({ results }: { results: SearchResults }): React
           <ListRow
             title={row.playlist.name}
             subtitle={translate('common.trackCount', { count: row.playlist.items.length })}
-            leading={<IconTile icon="albums" />}
+            leading={<PlaylistArtwork playlist={row.playlist} size={48} />}
             onPress={() => openPlaylist(row.playlist.id)}
           />
         );
