@@ -1,7 +1,7 @@
 import { CACHE_CHUNK_BYTES, type FileStore, type TextFile } from '../../src/platform/FileStore';
 import type { Scheduler } from '../../src/platform/Scheduler';
 
-export interface FakeFile {
+export interface FakePickedFile {
   path: string | null;
   content: string | Uint8Array;
   /** The size that the provider reports; defaults to the size of `content`. */
@@ -10,7 +10,7 @@ export interface FakeFile {
 
 export interface FakeFileStore extends FileStore {
   /** What the user picks from now on; null cancels the file picker. */
-  setPickedFile(file: FakeFile | null): void;
+  setPickedFile(file: FakePickedFile | null): void;
   setExportCancelled(isCancelled: boolean): void;
   setReadsFailing(isFailing: boolean): void;
   setWritesFailing(isFailing: boolean): void;
@@ -29,7 +29,7 @@ export function createFakeFileStore(clock: Pick<Scheduler, 'getTimeMs'>): FakeFi
   const exportedFiles: FakeFileStore['exportedFiles'] = [];
   const cacheFiles: FakeFileStore['cacheFiles'] = new Map();
   const temporaryFiles: FakeFileStore['temporaryFiles'] = new Map();
-  let pickedFile: FakeFile | null = null;
+  let pickedFile: FakePickedFile | null = null;
   let isExportCancelled = false;
   let areReadsFailing = false;
   let areWritesFailing = false;

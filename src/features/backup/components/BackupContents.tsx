@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 
+import type { IconName } from '../../../components/Icon';
 import { MenuRow } from '../../../components/MenuRow';
 import { Section } from '../../../components/Section';
 import { useTranslator } from '../../../components/useTranslator';
+import type { TranslationKey } from '../../../i18n/TranslationKey';
 
 export interface BackupCounts {
   playlistCount: number;
@@ -11,6 +13,14 @@ export interface BackupCounts {
   customStationCount: number;
   presetCount: number;
 }
+
+const COUNT_ROWS: { field: keyof BackupCounts; icon: IconName; labelKey: TranslationKey }[] = [
+  { field: 'playlistCount', icon: 'albums-outline', labelKey: 'navigation.playlists' },
+  { field: 'itemCount', icon: 'musical-notes-outline', labelKey: 'backup.playlistItems' },
+  { field: 'favouriteCount', icon: 'star-outline', labelKey: 'backup.favourites' },
+  { field: 'customStationCount', icon: 'radio-outline', labelKey: 'backup.customStations' },
+  { field: 'presetCount', icon: 'options-outline', labelKey: 'backup.presets' },
+];
 
 export function BackupContents({
   title,
@@ -22,27 +32,14 @@ export function BackupContents({
   const { translate, formatNumber } = useTranslator();
   return (
     <Section title={title}>
-      <MenuRow
-        icon="albums-outline"
-        label={translate('navigation.playlists')}
-        description={translate('common.trackCount', { count: counts.itemCount })}
-        value={formatNumber(counts.playlistCount)}
-      />
-      <MenuRow
-        icon="star-outline"
-        label={translate('backup.favourites')}
-        value={formatNumber(counts.favouriteCount)}
-      />
-      <MenuRow
-        icon="radio-outline"
-        label={translate('backup.customStations')}
-        value={formatNumber(counts.customStationCount)}
-      />
-      <MenuRow
-        icon="options-outline"
-        label={translate('backup.presets')}
-        value={formatNumber(counts.presetCount)}
-      />
+      {COUNT_ROWS.map(({ field, icon, labelKey }) => (
+        <MenuRow
+          key={field}
+          icon={icon}
+          label={translate(labelKey)}
+          value={formatNumber(counts[field])}
+        />
+      ))}
       <MenuRow
         icon="settings-outline"
         label={translate('navigation.settings')}

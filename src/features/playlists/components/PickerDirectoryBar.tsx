@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -6,6 +6,7 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { IconButton } from '../../../components/IconButton';
+import { useFocusView } from '../../../components/keyboard/useFocusView';
 import type { TrackList } from '../../../components/useTrackList';
 import { useTranslator } from '../../../components/useTranslator';
 import type { DirectorySummary } from '../../../services/library/LibraryCatalog';
@@ -29,6 +30,11 @@ export function PickerDirectoryBar(props: PickerDirectoryBarProps): ReactNode {
     trackIds.every((trackId) => selectedKeys?.has(trackId)),
   );
 
+  // The row that opened the directory had the focus, and is gone.
+  const focusView = useFocusView();
+  const leaveButtonRef = useRef<View>(null);
+  useEffect(() => focusView(leaveButtonRef), [focusView]);
+
   function toggleAllTracks(): void {
     const selectedKeys = new Set(trackList.getState().selectedKeys);
     for (const trackId of trackIds) {
@@ -42,6 +48,7 @@ export function PickerDirectoryBar(props: PickerDirectoryBarProps): ReactNode {
     <ButtonRow justify="space-between" style={styles.bar}>
       <View style={styles.location}>
         <IconButton
+          ref={leaveButtonRef}
           variant="tonal"
           icon="arrow-up"
           label={translate('playlists.parentDirectory')}

@@ -35,7 +35,7 @@ export function PlaylistContent({ playlist }: { playlist: Playlist }): ReactNode
   const { id, name, items } = playlist;
   const styles = useStyles();
   const { playback, playlists } = useServices();
-  const { touchTarget } = useTheme();
+  const { isLargeText, touchTarget } = useTheme();
   const { translate } = useTranslator();
   const { description, isPlayable } = usePlaylistSummary(playlist);
   const tint = useArtworkTint(useMosaicTracks(playlist)[0], name);
@@ -92,7 +92,7 @@ export function PlaylistContent({ playlist }: { playlist: Playlist }): ReactNode
         playAction={isPlayable ? playAction : undefined}
         actions={
           <>
-            <IconButton icon="add" {...addAction} />
+            {!isLargeText && <IconButton icon="add" {...addAction} />}
             <IconButton
               icon="ellipsis-vertical"
               label={translate('playlists.options')}
