@@ -22,7 +22,7 @@ export interface FakeHttpClient extends HttpClient {
 }
 
 const MP3_FRAME_HEADER = Uint8Array.of(0xff, 0xfb, 0x90, 0x00);
-export const AUDIO_RESPONSE: FakeHttpResponse = { body: MP3_FRAME_HEADER, isEndless: true };
+const AUDIO_RESPONSE: FakeHttpResponse = { body: MP3_FRAME_HEADER, isEndless: true };
 
 async function* generateChunks(body: FakeHttpResponse['body'] = []): AsyncGenerator<Uint8Array> {
   const chunks = typeof body === 'string' || body instanceof Uint8Array ? [body] : body;

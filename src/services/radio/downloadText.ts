@@ -4,7 +4,7 @@ import type { RadioDirectoryError } from './RadioDirectory';
 
 export const DOWNLOAD_TIMEOUT_MS = 10_000;
 /** The most that is decoded and parsed between two turns of the event loop. */
-export const SLICE_BYTE_COUNT = 128 * 1024;
+export const SLICE_BYTE_COUNT = 64 * 1024;
 
 export class DownloadTimeoutError extends Error {
   override name = 'DownloadTimeoutError';
