@@ -5,7 +5,7 @@ const TABBABLE_SELECTOR = ':is(button, input, textarea, a[href], [tabindex]):not
 
 interface FocusTrap {
   container: HTMLElement;
-  returnTarget: Element | null;
+  returnTarget: EventTarget | null;
 }
 
 /** The preview's keyboard. In a browser, a React Native view's ref is its DOM element. */
@@ -15,6 +15,7 @@ export function createDomKeyboardInput(): KeyboardInput {
   let focusTraps: FocusTrap[] = [];
   let inertElements: HTMLElement[] = [];
   let isInTouchMode = true;
+  let previousFocus: EventTarget | null = null;
 
   /** As on Android, a control takes no focus between a tap and the next key press. */
   function focusElement(element: HTMLElement): void {
@@ -40,6 +41,7 @@ export function createDomKeyboardInput(): KeyboardInput {
   }
 
   window.addEventListener('pointerdown', () => (isInTouchMode = true), { capture: true });
+  window.addEventListener('focusin', (event) => (previousFocus = event.relatedTarget));
   window.addEventListener('keydown', handleKeyEvent, { capture: true });
   window.addEventListener('keyup', handleKeyEvent, { capture: true });
 
@@ -63,9 +65,12 @@ export function createDomKeyboardInput(): KeyboardInput {
       (following ?? outside[0])?.focus();
     },
     trapFocus(view) {
-      const trap = { container: view as HTMLElement, returnTarget: document.activeElement };
+      const container = view as HTMLElement;
+      // A field with autoFocus has already taken focus.
+      const hasFocus = container.contains(document.activeElement);
+      const trap = { container, returnTarget: hasFocus ? previousFocus : document.activeElement };
       setFocusTraps([...focusTraps, trap]);
-      if (!trap.container.contains(document.activeElement)) focusElement(trap.container);
+      if (!hasFocus) focusElement(container);
       return () => {
         setFocusTraps(focusTraps.filter((other) => other !== trap));
         if (trap.returnTarget instanceof HTMLElement && trap.returnTarget !== document.body) {

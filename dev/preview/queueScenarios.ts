@@ -1,3 +1,4 @@
+import { FAKE_STATIONS } from '../fakes/fakeStations';
 import type { Scenario } from './Scenario';
 
 export const QUEUE_SCENARIOS: Record<string, Scenario> = {
@@ -8,5 +9,17 @@ export const QUEUE_SCENARIOS: Record<string, Scenario> = {
       const startIndex = Math.floor(trackIds.length * 0.75);
       playback.playTracks(trackIds, { source: { kind: 'all' }, startIndex });
     },
+  },
+  'long-directory': {
+    configurePlatform: ({ mediaLibrary }) =>
+      void mediaLibrary.addFiles(
+        Array.from({ length: 5000 }, (_, index) => ({
+          relativePath: `Music/Long mix/Track ${index + 1}.mp3`,
+        })),
+      ),
+  },
+  'queue-stations': {
+    runCommands: ({ services }) =>
+      services.playback.playStations(FAKE_STATIONS.slice(0, 6), 1, { kind: 'radio' }),
   },
 };

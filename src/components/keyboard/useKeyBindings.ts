@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 
 import type { KeyCombination } from '../../platform/KeyboardInput';
 import type { KeyBindings } from '../../services/keyboard/createKeyboardService';
@@ -20,7 +20,7 @@ export function useKeyBindings(bindings: KeyBindings, isEnabled = true): void {
     .map(([key, handler]) => `${key}:${typeof handler}`)
     .join();
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (!isEnabled) return undefined;
     const stableBindings: KeyBindings = {};
     for (const key of Object.keys(latestBindings.current) as KeyCombination[]) {

@@ -5,6 +5,8 @@ export interface ListHandle {
   scrollToTop(): void;
   /** Scrolls unless the row at `index` is fully visible. */
   revealRow(index: number): void;
+  /** Reveals the row at `index` and gives it keyboard and screen-reader focus. */
+  focusRow(index: number): void;
 }
 
 /** The props that `VirtualList` and `ReorderList` share. */

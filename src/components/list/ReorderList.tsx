@@ -17,6 +17,7 @@ import { useTranslator } from '../useTranslator';
 import { hasFastScroller, ListContainer } from './ListContainer';
 import type { ListProps } from './ListProps';
 import { ReorderCell } from './ReorderCell';
+import { useInitialScrollIndex } from './useInitialScrollIndex';
 import { useListController } from './useListController';
 import { useListViewport } from './useListViewport';
 
@@ -56,6 +57,11 @@ function ReorderListInstance<Item>({ ref, ...props }: ReorderListProps<Item>): R
   const hasScrolledToInitialRow = useRef(false);
   const [measuredHeaderHeight, setMeasuredHeaderHeight] = useState(0);
   const { viewport, scrollHandler } = useListViewport(props);
+  const initialScrollIndex = useInitialScrollIndex(
+    initialIndex,
+    windowRowCount,
+    viewport.scrollOffset,
+  );
 
   const headerHeight = props.header ? measuredHeaderHeight : 0;
   const getItemLayout = useCallback(
@@ -89,6 +95,7 @@ function ReorderListInstance<Item>({ ref, ...props }: ReorderListProps<Item>): R
   useImperativeHandle(ref, () => ({
     scrollToTop: () => scrollToOffset(0),
     revealRow: controller.revealRow,
+    focusRow: controller.focusRow,
   }));
 
   const lastItem = items.at(-1);
@@ -151,8 +158,7 @@ function ReorderListInstance<Item>({ ref, ...props }: ReorderListProps<Item>): R
         keyExtractor={getItemKey}
         renderItem={renderCell}
         getItemLayout={getItemLayout}
-        // FlatList renders no row above initialScrollIndex until it has scrolled, which a short list never does.
-        initialScrollIndex={initialIndex > windowRowCount ? initialIndex : undefined}
+        initialScrollIndex={initialScrollIndex}
         initialNumToRender={windowRowCount}
         windowSize={RENDERED_VIEWPORT_COUNT}
         ListHeaderComponent={

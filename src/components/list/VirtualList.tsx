@@ -55,6 +55,7 @@ export function VirtualList<Item>({ ref, ...props }: VirtualListProps<Item>): Re
   useImperativeHandle(ref, () => ({
     scrollToTop: () => scrollToOffset(0),
     revealRow: controller.revealRow,
+    focusRow: controller.focusRow,
   }));
 
   const renderCell = useCallback(

@@ -16,7 +16,7 @@ function createFixture(overrides = {}) {
     onRemove: jest.fn(),
     ...overrides,
   };
-  const controller = createListController(() => list);
+  const controller = createListController(list);
   return { list, controller, getFocusRequest: () => controller.store.getState().focusRequest };
 }
 

@@ -25,8 +25,11 @@ interface FocusRequest {
 /** Keyboard and screen-reader commands on the rows of one list. */
 export interface ListController {
   store: StoreApi<{ focusRequest: FocusRequest | null }>;
+  /** Replaces the adapter after the list has rendered with new props. */
+  setList(list: ListAdapter): void;
   clearFocusRequest(): void;
   revealRow(index: number): void;
+  focusRow(index: number): void;
   focusFirstRow(): void;
   focusLastRow(): void;
   focusRowByPage(index: number, direction: 1 | -1): void;
@@ -35,7 +38,8 @@ export interface ListController {
   removeRow(index: number): void;
 }
 
-export function createListController(getList: () => ListAdapter): ListController {
+export function createListController(initialList: ListAdapter): ListController {
+  let list = initialList;
   const store = createStore<{ focusRequest: FocusRequest | null }>(() => ({ focusRequest: null }));
 
   function requestFocus(itemKey: string | undefined, index: number): void {
@@ -43,15 +47,16 @@ export function createListController(getList: () => ListAdapter): ListController
   }
 
   function revealRow(index: number): void {
-    if (index < 0 || index >= getList().itemCount) return;
-    const row = getList().getRowBounds(index);
-    const visible = getList().getVisibleBounds();
+    if (index < 0 || index >= list.itemCount) return;
+    const row = list.getRowBounds(index);
+    const visible = list.getVisibleBounds();
     const isVisible = row && row.y >= visible.y && row.y + row.height <= visible.y + visible.height;
-    if (!isVisible) getList().scrollToRow(index);
+    const isLaidOut = visible.height > 0;
+    if (isLaidOut && !isVisible) list.scrollToRow(index);
   }
 
   function findFocusableIndex(startIndex: number, step: number): number | undefined {
-    const { itemCount, isFocusable } = getList();
+    const { itemCount, isFocusable } = list;
     for (let index = startIndex; index >= 0 && index < itemCount; index += step) {
       if (isFocusable(index)) return index;
     }
@@ -59,28 +64,32 @@ export function createListController(getList: () => ListAdapter): ListController
   }
 
   function focusNearestRow(targetIndex: number, direction: 1 | -1): void {
-    const startIndex = clampNumber(targetIndex, 0, getList().itemCount - 1);
+    const startIndex = clampNumber(targetIndex, 0, list.itemCount - 1);
     const index =
       findFocusableIndex(startIndex, direction) ?? findFocusableIndex(startIndex, -direction);
     if (index === undefined) return;
     revealRow(index);
-    requestFocus(getList().getKey(index), index);
+    requestFocus(list.getKey(index), index);
   }
 
   return {
     store,
+    setList(newList) {
+      list = newList;
+    },
     clearFocusRequest: () => store.setState({ focusRequest: null }),
     revealRow,
+    focusRow: (index) => focusNearestRow(index, 1),
     focusFirstRow: () => focusNearestRow(0, 1),
-    focusLastRow: () => focusNearestRow(getList().itemCount - 1, -1),
+    focusLastRow: () => focusNearestRow(list.itemCount - 1, -1),
     focusRowByPage(index, direction) {
-      const rowHeight = getList().getRowBounds(index)?.height;
-      const rowCount = rowHeight ? Math.floor(getList().getVisibleBounds().height / rowHeight) : 1;
+      const rowHeight = list.getRowBounds(index)?.height;
+      const rowCount = rowHeight ? Math.floor(list.getVisibleBounds().height / rowHeight) : 1;
       focusNearestRow(index + direction * Math.max(1, rowCount), direction);
     },
-    leaveList: () => getList().leaveList(),
+    leaveList: () => list.leaveList(),
     moveRow(index, direction) {
-      const { itemCount, getKey, onMove } = getList();
+      const { itemCount, getKey, onMove } = list;
       const toIndex = index + direction;
       if (!onMove || toIndex < 0 || toIndex >= itemCount) return;
       requestFocus(getKey(index), toIndex);
@@ -88,7 +97,7 @@ export function createListController(getList: () => ListAdapter): ListController
       revealRow(toIndex);
     },
     removeRow(index) {
-      const { itemCount, getKey, onRemove } = getList();
+      const { itemCount, getKey, onRemove } = list;
       if (!onRemove) return;
       if (index < itemCount - 1) requestFocus(getKey(index + 1), index);
       else requestFocus(getKey(index - 1), index - 1);

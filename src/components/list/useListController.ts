@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, useState, type RefObject } from 'react';
+import { useLayoutEffect, useState, type RefObject } from 'react';
 import type { View } from 'react-native';
 
 import { useServices } from '../ServicesContext';
@@ -38,11 +38,7 @@ export function useListController<Item>(options: ControllerOptions<Item>): ListC
       if (containerRef.current) keyboard.focusViewAfter(containerRef.current);
     },
   };
-  const latestAdapter = useRef(adapter);
-  useLayoutEffect(() => {
-    latestAdapter.current = adapter;
-  });
-
-  const [controller] = useState(() => createListController(() => latestAdapter.current));
+  const [controller] = useState(() => createListController(adapter));
+  useLayoutEffect(() => controller.setList(adapter));
   return controller;
 }

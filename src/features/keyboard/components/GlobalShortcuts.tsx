@@ -27,7 +27,11 @@ export function GlobalShortcuts(): null {
     ...Object.fromEntries(
       TAB_NAMES.map((tabName, index) => [`Ctrl+${index + 1}`, () => openTab(tabName)]),
     ),
-    'Ctrl+F': () => openSearch(activeTab),
+    'Ctrl+F'() {
+      // Closes the Queue, over which the router would push a second set of tabs.
+      openTab(activeTab);
+      openSearch(activeTab);
+    },
     Escape() {
       if (router.canGoBack()) router.back();
     },

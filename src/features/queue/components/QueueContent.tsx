@@ -7,10 +7,10 @@ import { useServices } from '../../../components/ServicesContext';
 import { SkeletonRows } from '../../../components/SkeletonRows';
 import { useTranslator } from '../../../components/useTranslator';
 import { useOpenTab } from '../../navigation/hooks/useOpenTab';
-import { QueueList } from './QueueList';
+import { QueueList, type QueueListProps } from './QueueList';
 
-/** The list, or its loading or empty state, on a page of `backgroundColor`. */
-export function QueueContent({ backgroundColor }: { backgroundColor: string }): ReactNode {
+/** The list, or its loading or empty state. */
+export function QueueContent(listProps: QueueListProps): ReactNode {
   const { playback } = useServices();
   const { translate } = useTranslator();
   const openTab = useOpenTab();
@@ -18,7 +18,7 @@ export function QueueContent({ backgroundColor }: { backgroundColor: string }): 
   const isEmpty = useStore(playback.store, (state) => state.items.length === 0);
 
   if (!isRestored) return <SkeletonRows />;
-  if (!isEmpty) return <QueueList backgroundColor={backgroundColor} />;
+  if (!isEmpty) return <QueueList {...listProps} />;
   return (
     <ScrollContent>
       <EmptyState

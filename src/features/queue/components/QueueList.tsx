@@ -20,8 +20,14 @@ function listTrackEntries(items: readonly QueueItem[]): TrackEntry[] {
   );
 }
 
-/** The items in play order. It does not select the current index, so a track change re-renders two rows. */
-export function QueueList({ backgroundColor }: { backgroundColor: string }): ReactNode {
+export interface QueueListProps {
+  backgroundColor: string;
+  /** Focuses the current row when the list mounts. */
+  autoFocus?: boolean;
+}
+
+/** It does not select the current index, so that a track change re-renders only two rows. */
+export function QueueList({ backgroundColor, autoFocus }: QueueListProps): ReactNode {
   const { playback } = useServices();
   const trackList = useTrackList();
   const listRef = useRef<ListHandle>(null);
@@ -29,6 +35,10 @@ export function QueueList({ backgroundColor }: { backgroundColor: string }): Rea
   const source = useStore(playback.store, (state) => state.source);
   const isShuffled = useStore(playback.store, (state) => state.isShuffled);
   const isSelecting = useStore(trackList, (state) => state.selectedKeys !== null);
+
+  useEffect(() => {
+    if (autoFocus) listRef.current?.focusRow(playback.store.getState().currentIndex);
+  }, [playback, autoFocus]);
 
   // A new queue, or a new order, has the current item at another index.
   const shownOrder = useRef({ source, isShuffled });

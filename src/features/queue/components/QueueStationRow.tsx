@@ -1,45 +1,38 @@
 import { memo, useState, type ReactNode } from 'react';
-import { useStore } from 'zustand';
 
-import { GradientTile } from '../../../components/GradientTile';
-import { ListRow, type RowAction } from '../../../components/list/ListRow';
-import { OptionsSheet } from '../../../components/OptionsSheet';
+import type { RowAction } from '../../../components/list/ListRow';
 import { useServices } from '../../../components/ServicesContext';
-import { joinDetails } from '../../../lib/joinDetails';
 import type { Station } from '../../../services/radio/Station';
+import { StationOptionsSheet } from '../../radio/components/StationOptionsSheet';
+import { StationRow } from '../../radio/components/StationRow';
+import { useFavouriteAction } from '../../radio/hooks/useFavouriteAction';
 
 interface QueueStationRowProps {
   itemId: number;
   station: Station;
 }
 
-export const QueueStationRow = memo(function QueueStationRow({
-  itemId,
-  station,
-}: QueueStationRowProps): ReactNode {
+export const QueueStationRow = memo(function QueueStationRow(
+  props: QueueStationRowProps,
+): ReactNode {
+  const { itemId, station } = props;
   const { playback } = useServices();
-  const isCurrent = useStore(playback.store, (state) => state.currentItemId === itemId);
-  const isPlaying = useStore(playback.store, (state) => isCurrent && state.status === 'playing');
-  const [options, setOptions] = useState<RowAction[]>();
-  const tile = <GradientTile seedText={station.name} icon="radio-outline" />;
+  const favouriteAction = useFavouriteAction(station);
+  const [listActions, setListActions] = useState<RowAction[]>();
 
   return (
     <>
-      <ListRow
-        title={station.name}
-        subtitle={joinDetails(...station.tags)}
-        leading={tile}
-        isCurrent={isCurrent}
-        isPlaying={isPlaying}
+      <StationRow
+        station={station}
+        hasStar={false}
         onPress={() => playback.playItem(itemId)}
-        onOpenOptions={setOptions}
+        onOpenOptions={(_station, actions) => setListActions(actions)}
       />
-      {options && (
-        <OptionsSheet
-          title={station.name}
-          leading={tile}
-          options={options}
-          onClose={() => setOptions(undefined)}
+      {listActions && (
+        <StationOptionsSheet
+          station={station}
+          options={[favouriteAction, ...listActions]}
+          onClose={() => setListActions(undefined)}
         />
       )}
     </>

@@ -5,9 +5,11 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useStore } from 'zustand';
 
 import { useFocusView } from '../../../components/keyboard/useFocusView';
 import { Scrim } from '../../../components/Overlay';
+import { useServices } from '../../../components/ServicesContext';
 import { SheetHandle } from '../../../components/SheetHandle';
 import { useTranslator } from '../../../components/useTranslator';
 import { createStyles } from '../../../theme/createStyles';
@@ -34,6 +36,7 @@ export function QueueScreen(): ReactNode {
   const { translate } = useTranslator();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const isEmpty = useStore(useServices().playback.store, (state) => state.items.length === 0);
   const focusView = useFocusView();
   const headerRef = useRef<View>(null);
   const translationY = useSharedValue(height);
@@ -52,10 +55,11 @@ export function QueueScreen(): ReactNode {
     );
   }, [durationMs, height, translationY]);
 
+  useEffect(() => openSheet(), [openSheet]);
+  // Otherwise the list focuses its current row.
   useEffect(() => {
-    openSheet();
-    focusView(headerRef);
-  }, [focusView, openSheet]);
+    if (isEmpty) focusView(headerRef);
+  }, [focusView, isEmpty]);
 
   const gesture = useMemo(
     () =>
@@ -85,7 +89,7 @@ export function QueueScreen(): ReactNode {
             <QueueHeader />
           </View>
         </GestureDetector>
-        <QueueContent backgroundColor={colors.surface} />
+        <QueueContent autoFocus backgroundColor={colors.surface} />
       </Animated.View>
     </View>
   );
