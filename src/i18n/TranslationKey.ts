@@ -1,4 +1,4 @@
-import type en from './locales/en';
+import type en from './locales/en.json';
 
 type KeyPath<Node> = {
   [Key in keyof Node & string]: Node[Key] extends string | { other: string }

@@ -1,5 +1,5 @@
 import type { Language } from './languages';
-import en from './locales/en';
+import en from './locales/en.json';
 
 export function loadLocale(_language: Language): object {
   return en;
