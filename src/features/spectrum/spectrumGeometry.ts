@@ -10,8 +10,8 @@ const DECAY_PER_FRAME = 0.07;
 /** Returns bar lengths from 0 to 1. A bar rises to its band's level at once and falls slowly. */
 export function advanceBars(bars: readonly number[], bandLevels: readonly number[]): number[] {
   return bandLevels.map((level, index) => {
-    // Squaring expands the decibel scale, on which most music stays in the upper half.
-    const length = (level / MAX_BAND_LEVEL) ** 2;
+    // Music is much louder in the bass, so the exponent falls from 2 to 1 towards the treble.
+    const length = (level / MAX_BAND_LEVEL) ** (2 - index / (BAR_COUNT - 1));
     return Math.max(length, (bars[index] ?? 0) - DECAY_PER_FRAME);
   });
 }

@@ -5,8 +5,8 @@ import { Button } from '../../../components/Button';
 import { useServices } from '../../../components/ServicesContext';
 import { useTranslator } from '../../../components/useTranslator';
 import { formatClockDuration } from '../../../lib/formatClockDuration';
-import { SleepTimerSheet } from './SleepTimerSheet';
 import { formatSpokenCountdown } from '../formatSpokenCountdown';
+import { SleepTimerSheet } from './SleepTimerSheet';
 
 export function SleepTimerChip(): ReactNode {
   const [isSheetOpen, setSheetOpen] = useState(false);

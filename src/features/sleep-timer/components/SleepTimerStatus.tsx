@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText } from '../../../components/AppText';
@@ -15,6 +15,7 @@ import { formatSpokenCountdown } from '../formatSpokenCountdown';
 import { ProgressRing } from './ProgressRing';
 
 const ICON_SIZE = 36;
+const MIN_WINDOW_HEIGHT_FOR_RING = 600;
 const HOUR_MS = 3_600_000;
 
 function getCaption({ timer, mode, phase }: SleepTimerState, translator: Translator): string {
@@ -31,12 +32,13 @@ function getRemainingFraction({ timer, phase, remainingMs }: SleepTimerState): n
   return Math.min(1, remainingMs / (timer.endsAtMs - timer.startedAtMs));
 }
 
-/** The countdown and its caption, inside a ring unless the text is too large for one. */
+/** The countdown and its caption, inside a ring unless text is large or the window short. */
 export function SleepTimerStatus(): ReactNode {
   const state = useStore(useServices().sleepTimer.store);
   const translator = useTranslator();
   const styles = useStyles();
   const { isLargeText } = useTheme();
+  const isShortWindow = useWindowDimensions().height < MIN_WINDOW_HEIGHT_FOR_RING;
   const isCountingDown = state.phase === 'countingDown';
   const isInactive = state.phase === 'inactive';
   const caption = getCaption(state, translator);
@@ -68,7 +70,7 @@ export function SleepTimerStatus(): ReactNode {
 
   return (
     <View accessible role="timer" aria-label={spokenLabel} style={styles.status}>
-      {isLargeText ? (
+      {isLargeText || isShortWindow ? (
         content
       ) : (
         <ProgressRing fraction={getRemainingFraction(state)}>{content}</ProgressRing>
