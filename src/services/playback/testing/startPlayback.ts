@@ -41,6 +41,7 @@ export function createPlaybackFixture(mediaLibrary, storedValues = new Map<strin
   const subscriptions = [];
   const processMediaLibrary = {
     ...mediaLibrary,
+    usbStorage: { ...mediaLibrary.usbStorage },
     addVolumeListener: (listener) => subscriptions.push(mediaLibrary.addVolumeListener(listener)),
     addIndexListener: (listener) => subscriptions.push(mediaLibrary.addIndexListener(listener)),
   };
@@ -95,6 +96,8 @@ export function createPlaybackFixture(mediaLibrary, storedValues = new Map<strin
     /** Ends this process. The new one holds only what was stored, and its restore is still running. */
     startNewProcess() {
       subscriptions.forEach((unsubscribe) => unsubscribe());
+      // Work that was pending in the ended process must not delete the new one's cache files.
+      processMediaLibrary.usbStorage.pruneCache = async () => undefined;
       return createPlaybackFixture(mediaLibrary, new Map(platform.keyValueStore.values));
     },
     async restartApp() {
