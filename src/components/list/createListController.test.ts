@@ -16,7 +16,8 @@ function createFixture(overrides = {}) {
     onRemove: jest.fn(),
     ...overrides,
   };
-  const controller = createListController(list);
+  const controller = createListController();
+  controller.setList(list);
   return { list, controller, getFocusRequest: () => controller.store.getState().focusRequest };
 }
 

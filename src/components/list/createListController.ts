@@ -25,7 +25,7 @@ interface FocusRequest {
 /** Keyboard and screen-reader commands on the rows of one list. */
 export interface ListController {
   store: StoreApi<{ focusRequest: FocusRequest | null }>;
-  /** Replaces the adapter after the list has rendered with new props. */
+  /** Call it after every render of the list, and before the first command. */
   setList(list: ListAdapter): void;
   clearFocusRequest(): void;
   revealRow(index: number): void;
@@ -38,8 +38,8 @@ export interface ListController {
   removeRow(index: number): void;
 }
 
-export function createListController(initialList: ListAdapter): ListController {
-  let list = initialList;
+export function createListController(): ListController {
+  let list: ListAdapter;
   const store = createStore<{ focusRequest: FocusRequest | null }>(() => ({ focusRequest: null }));
 
   function requestFocus(itemKey: string | undefined, index: number): void {

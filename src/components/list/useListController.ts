@@ -38,7 +38,7 @@ export function useListController<Item>(options: ControllerOptions<Item>): ListC
       if (containerRef.current) keyboard.focusViewAfter(containerRef.current);
     },
   };
-  const [controller] = useState(() => createListController(adapter));
+  const [controller] = useState(createListController);
   useLayoutEffect(() => controller.setList(adapter));
   return controller;
 }

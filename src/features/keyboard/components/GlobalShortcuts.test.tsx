@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { focusControl } from '../../../../tests/support/focusControl';
 import { playSecondDemoTrack } from '../../../../tests/support/demoAlbum';
+import { focusControl } from '../../../../tests/support/focusControl';
 import { renderApp } from '../../../../tests/support/renderApp';
 
 async function renderPlayingApp(path = '/') {

@@ -55,8 +55,8 @@ export function QueueHeader(): ReactNode {
           {!isEmpty && <QueueSummary />}
         </View>
         <ButtonRow>
-          {isCompact && hasTracks && <IconButton variant="tonal" {...saveButton} />}
-          {isCompact && !isEmpty && <IconButton variant="tonal" {...clearButton} />}
+          {isCompact && hasTracks && <IconButton {...saveButton} />}
+          {isCompact && !isEmpty && <IconButton {...clearButton} />}
           {hasTracks && (
             <ToggleIconButton
               icon="shuffle"
