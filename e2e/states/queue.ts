@@ -43,9 +43,13 @@ export const SCREEN_STATES: ScreenState[] = [
   createQueueState('queue-save', ['playing'], ({ getControl }) =>
     getControl('queue.saveAsPlaylist').click(),
   ),
-  createQueueState('queue-fast-scroller', ['large-library', 'queue-all'], async ({ page }) => {
-    await page.getByTestId('drag-handle').first().hover();
-    await page.mouse.wheel(0, 200);
-    await holdDrag(page.getByTestId('fast-scroller'), { y: -80 });
-  }),
+  createQueueState(
+    'queue-fast-scroller',
+    ['large-library', 'queue-all'],
+    async ({ page, translate }) => {
+      await page.getByLabel(translate('keyboard.currentRow')).hover();
+      await page.mouse.wheel(0, 200);
+      await holdDrag(page.getByTestId('fast-scroller'), { y: -80 });
+    },
+  ),
 ];
