@@ -1,1 +1,4 @@
-export { RootLayout as default } from '../src/features/navigation/screens/RootLayout';
+export {
+  RootLayout as default,
+  rootStackSettings as unstable_settings,
+} from '../src/features/navigation/screens/RootLayout';

@@ -23,7 +23,7 @@ export function AppText(props: AppTextProps): ReactNode {
       android_hyphenationFrequency="normal"
       style={[
         typography[variant],
-        { color: colors[color], textAlign: align, flexShrink: 1, maxWidth: '100%' },
+        { color: colors[color], textAlign: align, flexShrink: 1, minWidth: 0, maxWidth: '100%' },
         style,
       ]}
       {...textProps}

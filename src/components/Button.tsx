@@ -31,13 +31,15 @@ const TEXT_COLORS: Record<ButtonVariant, keyof ThemeColors> = {
 export function Button(props: ButtonProps): ReactNode {
   const { text, icon, variant = 'tonal', isCompact, style, children, ...touchableProps } = props;
   const styles = useStyles();
-  const { iconSize } = useTheme();
+  const { iconSize, isLargeText } = useTheme();
+  // Large text needs the width, but a check shows state and so stays.
+  const isIconShown = !isLargeText || icon === 'checkmark';
   const color = props.disabled ? 'textSecondary' : TEXT_COLORS[variant];
   const fillStyle = styles[props.disabled && variant !== 'text' ? 'tonal' : variant];
   return (
     <Touchable feedback="scale" style={[styles.target, style]} {...touchableProps}>
       <View style={[styles.pill, isCompact && styles.compact, fillStyle]}>
-        {icon && <Icon name={icon} size={iconSize.trailing - 2} color={color} />}
+        {icon && isIconShown && <Icon name={icon} size={iconSize.trailing - 2} color={color} />}
         {children}
         <AppText variant="button" color={color} align="center">
           {text ?? props.label}

@@ -33,7 +33,7 @@ const TITLE_FADE_DISTANCE = 48;
 export function CollectionBar(props: CollectionBarProps): ReactNode {
   const { title, tint, scrollOffset, collapseOffset, playAction, actions } = props;
   const styles = useStyles();
-  const { iconSize } = useTheme();
+  const { iconSize, isLargeText } = useTheme();
   const { top } = useSafeAreaInsets();
   const [isCollapsed, setCollapsed] = useState(false);
 
@@ -57,7 +57,7 @@ export function CollectionBar(props: CollectionBarProps): ReactNode {
       <View style={styles.bar}>
         <BackButton />
         <Animated.View aria-hidden style={[styles.title, titleStyle]}>
-          {isCollapsed && (
+          {isCollapsed && !isLargeText && (
             <AppText variant="header" numberOfLines={1}>
               {title}
             </AppText>

@@ -22,13 +22,15 @@ export interface EmptyStateProps {
 export function EmptyState(props: EmptyStateProps): ReactNode {
   const { icon, title, message, isError, action, children } = props;
   const styles = useStyles();
-  const { iconSize } = useTheme();
+  const { iconSize, isLargeText } = useTheme();
   useAnnouncement(isError ? title : undefined);
   return (
     <View style={styles.container}>
-      <View style={[styles.tile, isError && styles.errorTile]}>
-        <Icon name={icon} size={iconSize.emptyState} color={isError ? 'error' : 'accent'} />
-      </View>
+      {!isLargeText && (
+        <View style={[styles.tile, isError && styles.errorTile]}>
+          <Icon name={icon} size={iconSize.emptyState} color={isError ? 'error' : 'accent'} />
+        </View>
+      )}
       <AppText variant="title" align="center" role="heading" style={styles.text}>
         {title}
       </AppText>

@@ -43,6 +43,8 @@ export function Sheet({ title, header, isPadded, onClose, children }: SheetProps
         accessibilityRole={null}
         accessibilityLabel={null}
         enablePanDownToClose
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         activeOffsetY={[-DRAG_THRESHOLD, DRAG_THRESHOLD]}
         android_keyboardInputMode="adjustResize"
         animationConfigs={animationConfigs}

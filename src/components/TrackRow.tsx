@@ -51,7 +51,6 @@ export const TrackRow = memo(function TrackRow(props: TrackRowProps): ReactNode 
       })
     : (track.artist ?? translate('options.unknownArtist'));
   const showsDuration = hasDuration && !track.isMissing && track.durationMs > 0;
-  const spokenDuration = showsDuration && formatSpokenDuration(track.durationMs);
 
   const leading = isNumbered ? (
     <AppText
@@ -69,7 +68,7 @@ export const TrackRow = memo(function TrackRow(props: TrackRowProps): ReactNode 
     <ListRow
       title={title}
       subtitle={joinDetails(description, showsDuration && formatClockDuration(track.durationMs))}
-      accessibilityLabel={[title, description, spokenDuration].filter(Boolean).join(', ')}
+      accessibilityHint={showsDuration ? formatSpokenDuration(track.durationMs) : undefined}
       leading={leading}
       isCurrent={isCurrent}
       isPlaying={isPlaying}

@@ -30,6 +30,9 @@ export interface Theme {
   touchTarget: number;
   /** The height of a row with one title line and one subtitle line. */
   rowHeight: number;
+  /** The one height of all reorderable rows, which has room for `reorderTitleLineCount`. */
+  reorderRowHeight: number;
+  reorderTitleLineCount: number;
   /** The hairline around a card. */
   cardBorder: ViewStyle;
   /** Outlines a tonal surface in high contrast, where it has the background's colour. */
@@ -53,6 +56,8 @@ export function createTheme(options: ThemeOptions): Theme {
   const colors = resolveThemeColors({ theme: colorScheme, accentColor }, isDark);
   const typography = createTypography(typeface, textScale);
   const rowTextHeight = typography.rowTitle.lineHeight + typography.subtitle.lineHeight;
+  const rowHeight = Math.max(MIN_ROW_HEIGHT, rowTextHeight + SPACING.xl);
+  const isLargeText = textScale >= LARGE_TEXT_SCALE;
   const cardBorder = { borderWidth: isHighContrast ? 2 : 1, borderColor: colors.divider };
   return {
     colorScheme,
@@ -62,13 +67,15 @@ export function createTheme(options: ThemeOptions): Theme {
     typeface,
     typography,
     textScale,
-    isLargeText: textScale >= LARGE_TEXT_SCALE,
+    isLargeText,
     spacing: SPACING,
     radius: RADIUS,
     iconSize: ICON_SIZE,
     durationMs: DURATION_MS,
     touchTarget: 48,
-    rowHeight: Math.max(MIN_ROW_HEIGHT, rowTextHeight + SPACING.xl),
+    rowHeight,
+    reorderRowHeight: rowHeight + (isLargeText ? typography.rowTitle.lineHeight : 0),
+    reorderTitleLineCount: isLargeText ? 2 : 1,
     cardBorder,
     estimateTextWidth: (text, variant) =>
       text.length * typography[variant].fontSize * CHARACTER_WIDTH_RATIOS[typeface],

@@ -15,7 +15,7 @@ test('after a fresh install and a grant, Folders lists the music directories', a
   const app = await grantAccessOnFreshInstall();
   await app.pressControl('Folders');
   expect(screen.getByLabelText('Internal storage, 18 tracks')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Paper Lanterns, folder, 2 folders · 10 tracks')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Paper Lanterns, 2 folders · 10 tracks')).toBeOnTheScreen();
 });
 
 test('after a fresh install and a grant, Lists shows the empty message', async () => {

@@ -4,7 +4,7 @@ import { renderApp } from '../support/renderApp';
 
 it('long-pressing a track and adding it to the new list "Run" shows "Run" with 1 track', async () => {
   const app = await renderApp({ path: '/directories' });
-  await app.pressControl(/^Download, folder/);
+  await app.pressControl(/^Download, \d/);
   await app.longPressControl(/^voice note 2,/);
   await app.pressControl('Add to list');
   await app.pressControl('New list');

@@ -24,7 +24,7 @@ test('index.ts scans the media index and plays a track from Folders on the nativ
   render(<RootComponent />);
   await advanceTime(1000);
   await pressControl(/^Folders/);
-  await pressControl(/^Music, folder/);
+  await pressControl(/^Music, \d/);
   await pressControl(/^Song/);
 
   expect(TrackPlayer.state).toMatchObject({

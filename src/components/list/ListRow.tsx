@@ -29,8 +29,8 @@ export interface ListRowProps {
   isDimmed?: boolean;
   /** Makes the row a checkbox in this state. Undefined outside selection mode. */
   isSelected?: boolean;
-  /** Replaces the title and subtitle in what the screen reader says. */
-  accessibilityLabel?: string;
+  /** Spoken after the visible text, which is the label so that voice control can match it. */
+  accessibilityHint?: string;
   accessibilityActions?: RowAction[];
   onPress: () => void;
   /** `listActions` are the enclosing list's entries for the menu: move and remove. */
@@ -44,7 +44,7 @@ const MIN_WIDTH_WITH_LEADING = 240;
 export function ListRow(props: ListRowProps): ReactNode {
   const { title, subtitle, isCurrent, isSelected, onOpenOptions } = props;
   const styles = useStyles();
-  const { iconSize, isLargeText, textScale } = useTheme();
+  const { iconSize, isLargeText, reorderTitleLineCount, textScale } = useTheme();
   const { translate } = useTranslator();
   const hasRoomForLeading = useWindowDimensions().width / textScale >= MIN_WIDTH_WITH_LEADING;
   const reorderRow = useContext(ReorderRowContext);
@@ -59,10 +59,11 @@ export function ListRow(props: ListRowProps): ReactNode {
     ? [{ name: 'options', label: translate('keyboard.rowOptions'), onPress: openOptions }]
     : [];
   const actions = [...optionsActions, ...(props.accessibilityActions ?? []), ...listActions];
-  const labelParts = props.accessibilityLabel ? [props.accessibilityLabel] : [title, subtitle];
+  const labelParts = [title, subtitle];
   if (isCurrent) labelParts.push(translate('keyboard.currentRow'));
   // Rows of a ReorderList have a fixed height; the others grow with large text.
-  const maxLineCount = isLargeText && !reorderRow ? 3 : 1;
+  const maxLineCount = isLargeText && !reorderRow ? undefined : 1;
+  const maxTitleLineCount = reorderRow ? reorderTitleLineCount : maxLineCount;
   const titleColor = props.isDimmed ? 'textSecondary' : isCurrent ? 'accent' : 'text';
 
   return (
@@ -73,6 +74,7 @@ export function ListRow(props: ListRowProps): ReactNode {
         label={labelParts.filter(Boolean).join(', ')}
         role={isSelecting ? 'checkbox' : 'button'}
         aria-checked={isSelected}
+        accessibilityHint={props.accessibilityHint}
         accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
         onAccessibilityAction={({ nativeEvent }) =>
           actions.find(({ name }) => name === nativeEvent.actionName)?.onPress()
@@ -88,7 +90,7 @@ export function ListRow(props: ListRowProps): ReactNode {
         <View style={styles.texts}>
           <View style={styles.titleLine}>
             {isCurrent && <PlayingIndicator isPlaying={props.isPlaying ?? false} />}
-            <AppText variant="rowTitle" color={titleColor} numberOfLines={maxLineCount}>
+            <AppText variant="rowTitle" color={titleColor} numberOfLines={maxTitleLineCount}>
               {title}
             </AppText>
           </View>
@@ -122,7 +124,7 @@ export function ListRow(props: ListRowProps): ReactNode {
   );
 }
 
-const useStyles = createStyles(({ colors, radius, rowHeight, spacing }) => ({
+const useStyles = createStyles(({ colors, radius, reorderRowHeight, rowHeight, spacing }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -141,7 +143,7 @@ const useStyles = createStyles(({ colors, radius, rowHeight, spacing }) => ({
     padding: spacing.sm,
     borderRadius: radius.tile,
   },
-  fixedHeightTarget: { height: rowHeight, paddingVertical: 0 },
+  fixedHeightTarget: { height: reorderRowHeight, paddingVertical: 0 },
   texts: { flex: 1, gap: 2 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 }));

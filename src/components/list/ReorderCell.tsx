@@ -21,7 +21,7 @@ interface ReorderCellProps {
 
 export function ReorderCell(props: ReorderCellProps): ReactNode {
   const { controller, itemKey, index, isLast, isMovable, isRemovable } = props;
-  const { colors, rowHeight } = useTheme();
+  const { colors, reorderRowHeight } = useTheme();
   const startDrag = useReorderableDrag();
   const isDragged = useIsActive();
 
@@ -52,7 +52,7 @@ export function ReorderCell(props: ReorderCellProps): ReactNode {
       isRemovable={isRemovable}
     >
       <SwipeToRemove onRemove={row.remove}>
-        <View style={{ height: rowHeight, backgroundColor }}>
+        <View style={{ height: reorderRowHeight, backgroundColor }}>
           <ReorderRowContext value={row}>{props.children}</ReorderRowContext>
         </View>
       </SwipeToRemove>

@@ -39,7 +39,7 @@ const RENDERED_VIEWPORT_COUNT = 5;
 /** The library makes one UI-thread call for each removed row; beyond this, a remount is cheaper. */
 const MAX_REMOVED_COUNT_WITHOUT_REMOUNT = 500;
 
-/** A list whose rows can be moved and removed. Every row is `theme.rowHeight` high. */
+/** A list whose rows can be moved and removed. Every row is `theme.reorderRowHeight` high. */
 export function ReorderList<Item>(props: ReorderListProps<Item>): ReactElement {
   return <ReorderListInstance key={useRemountKey(props.items.length)} {...props} />;
 }
@@ -48,10 +48,10 @@ function ReorderListInstance<Item>({ ref, ...props }: ReorderListProps<Item>): R
   const { items, getItemKey, renderItem, onMove, onRemove } = props;
   const { isReorderEnabled = true } = props;
   const [initialIndex] = useState(props.initialIndex ?? 0);
-  const { colors, rowHeight } = useTheme();
+  const { colors, reorderRowHeight } = useTheme();
   const { translate, formatNumber } = useTranslator();
   const { systemUi } = useServices();
-  const windowRowCount = Math.ceil(useWindowDimensions().height / rowHeight);
+  const windowRowCount = Math.ceil(useWindowDimensions().height / reorderRowHeight);
   const containerRef = useRef<View>(null);
   const listRef = useRef<FlatList<Item>>(null);
   const hasScrolledToInitialRow = useRef(false);
@@ -67,10 +67,10 @@ function ReorderListInstance<Item>({ ref, ...props }: ReorderListProps<Item>): R
   const getItemLayout = useCallback(
     (_items: unknown, index: number) => ({
       index,
-      length: rowHeight,
-      offset: headerHeight + index * rowHeight,
+      length: reorderRowHeight,
+      offset: headerHeight + index * reorderRowHeight,
     }),
-    [headerHeight, rowHeight],
+    [headerHeight, reorderRowHeight],
   );
   const scrollToOffset = useCallback(
     (offset: number) => listRef.current?.scrollToOffset({ offset, animated: false }),
@@ -82,7 +82,7 @@ function ReorderListInstance<Item>({ ref, ...props }: ReorderListProps<Item>): R
     getItemKey,
     viewport,
     containerRef,
-    getRowBounds: (index) => ({ y: getItemLayout(items, index).offset, height: rowHeight }),
+    getRowBounds: (index) => ({ y: getItemLayout(items, index).offset, height: reorderRowHeight }),
     scrollToRow: (index) =>
       listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false }),
     onMove(fromIndex, toIndex) {

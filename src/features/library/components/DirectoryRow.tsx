@@ -26,7 +26,7 @@ export const DirectoryRow = memo(function DirectoryRow(props: DirectoryRowProps)
     <ListRow
       title={name}
       subtitle={counts}
-      accessibilityLabel={translate('directories.rowLabel', { name, counts })}
+      accessibilityHint={translate('directories.rowHint')}
       leading={<DirectoryArtwork directory={directory} />}
       onPress={() => onPress(directory.id)}
       onOpenOptions={onOpenOptions && (() => onOpenOptions(directory))}

@@ -40,7 +40,7 @@ test.each(['100% Hits', 'a%41 & b#c?d=e+f', '~7E (live) [2]'])(
     const platform = createDemoPlatform();
     platform.mediaLibrary.addFiles([{ relativePath: `${name}/Only track.mp3` }]);
     const app = await renderApp({ path: '/directories', platform });
-    await app.pressControl(`${name}, folder, 1 track`);
+    await app.pressControl(`${name}, 1 track`);
     expect(screen.getByText('Only track')).toBeOnTheScreen();
   },
 );

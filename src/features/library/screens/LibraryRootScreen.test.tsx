@@ -56,7 +56,7 @@ async function hideDownloadDirectory() {
 
 test('a hidden directory leaves the root', async () => {
   await hideDownloadDirectory();
-  expect(screen.queryByLabelText(/^Download, folder/)).toBeNull();
+  expect(screen.queryByLabelText(/^Download, \d/)).toBeNull();
 });
 
 test('a hidden directory returns through Settings', async () => {
@@ -65,5 +65,5 @@ test('a hidden directory returns through Settings', async () => {
   await app.pressControl(/^Hidden folders/);
   await app.pressControl('Show Download again');
   await app.pressControl('Folders');
-  expect(screen.getByLabelText(/^Download, folder/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Download, \d/)).toBeOnTheScreen();
 });

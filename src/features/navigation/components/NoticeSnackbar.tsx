@@ -53,7 +53,7 @@ function Snackbar({ notice }: { notice: Notice }): ReactNode {
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [notice, message]);
 
   return (
-    <View style={styles.snackbar}>
+    <View testID="snackbar" style={styles.snackbar}>
       <View style={styles.message}>
         {notice.isError && <Icon name="alert-circle" size={iconSize.trailing} color="background" />}
         <AppText variant="rowTitle" color="background">

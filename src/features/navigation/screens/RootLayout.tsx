@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { Stack, usePathname } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -11,9 +11,13 @@ import { NavigationThemeProvider } from '../components/NavigationThemeProvider';
 import { NoticeSnackbar } from '../components/NoticeSnackbar';
 import { SetBottomBarHeightContext } from '../components/SetBottomBarHeightContext';
 
+/** Keeps the tabs under the Queue when a link opens it. */
+export const rootStackSettings = { anchor: '(tabs)' };
+
 export function RootLayout(): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isQueueOpen = usePathname() === '/queue';
   const [bottomBarHeight, setBottomBarHeight] = useState(0);
   return (
     // An edge-to-edge window is not resized for the soft keyboard, so this view makes the room.
@@ -42,7 +46,7 @@ export function RootLayout(): ReactNode {
             </Portal.Host>
           </SetBottomBarHeightContext>
         </NavigationThemeProvider>
-        <NoticeSnackbar bottomOffset={bottomBarHeight} />
+        <NoticeSnackbar bottomOffset={isQueueOpen ? insets.bottom : bottomBarHeight} />
       </View>
     </KeyboardAvoidingView>
   );

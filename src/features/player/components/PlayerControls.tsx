@@ -7,12 +7,12 @@ import { ButtonRow } from '../../../components/ButtonRow';
 import { useTranslator } from '../../../components/useTranslator';
 import type { NowPlaying } from '../../../services/playback/PlaybackService';
 import { createStyles } from '../../../theme/createStyles';
-import { useIsWideWindow } from '../../navigation/hooks/useIsWideWindow';
-import { useOpenPlayer } from '../../navigation/hooks/useOpenPlayer';
-import { openEffects, openQueue } from '../../navigation/routes';
+import { useTheme } from '../../../theme/useTheme';
+import { openEffects } from '../../navigation/routes';
 import { SleepTimerChip } from '../../sleep-timer/components/SleepTimerChip';
 import { useNowPlayingText } from '../hooks/useNowPlayingText';
 import { PositionBar } from './PositionBar';
+import { QueueButton } from './QueueButton';
 import { StreamStatusBar } from './StreamStatusBar';
 import { TransportControls } from './TransportControls';
 import { VolumeSlider } from './VolumeSlider';
@@ -21,16 +21,21 @@ export function PlayerControls({ nowPlaying }: { nowPlaying: NowPlaying }): Reac
   const styles = useStyles();
   const { translate } = useTranslator();
   const { title, subtitle } = useNowPlayingText(nowPlaying);
-  const isWide = useIsWideWindow();
-  const openPlayer = useOpenPlayer();
+  // With large text the Player scrolls, so it can show the whole title.
+  const maxLineCount = useTheme().isLargeText ? undefined : 2;
   const station = nowPlaying.kind === 'station' ? nowPlaying.station : undefined;
   return (
     <View style={styles.controls}>
       <View accessible style={styles.texts}>
-        <AppText variant="headline" align="center" numberOfLines={2}>
+        <AppText variant="headline" role="heading" align="center" numberOfLines={maxLineCount}>
           {title}
         </AppText>
-        <AppText variant="rowTitle" color="textSecondary" align="center" numberOfLines={2}>
+        <AppText
+          variant="rowTitle"
+          color="textSecondary"
+          align="center"
+          numberOfLines={maxLineCount}
+        >
           {subtitle}
         </AppText>
       </View>
@@ -39,12 +44,7 @@ export function PlayerControls({ nowPlaying }: { nowPlaying: NowPlaying }): Reac
       <VolumeSlider />
       <View style={styles.shortcuts}>
         <ButtonRow justify="center">
-          <Button
-            isCompact
-            icon="list"
-            label={translate('player.queue')}
-            onPress={isWide ? openPlayer : openQueue}
-          />
+          <QueueButton />
           <Button
             isCompact
             icon="options-outline"

@@ -37,7 +37,7 @@ test('a result has the track options', async () => {
 
 test('pressing a directory opens it', async () => {
   const app = await searchFor('moon');
-  await app.pressControl(/^Moon Pull, folder/);
+  await app.pressControl(/^Moon Pull, \d/);
   expect(screen.getByRole('heading', { name: 'Moon Pull' })).toBeOnTheScreen();
 });
 

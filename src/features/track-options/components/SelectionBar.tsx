@@ -22,7 +22,7 @@ export function SelectionBar(props: SelectionBarProps): ReactNode {
   const { trackList, selectedKeys, getEntries, onRemove } = props;
   const styles = useStyles();
   const { isLargeText } = useTheme();
-  const { translate } = useTranslator();
+  const { translate, formatNumber } = useTranslator();
   const [openSheet, setOpenSheet] = useState<'options' | 'playlists'>();
   const countText = translate('options.selectedCount', { count: selectedKeys.size });
 
@@ -56,7 +56,7 @@ export function SelectionBar(props: SelectionBarProps): ReactNode {
     <View style={styles.bar}>
       <IconButton icon="close" label={translate('options.endSelection')} onPress={endSelection} />
       <AppText variant="button" style={styles.count}>
-        {countText}
+        {isLargeText ? formatNumber(selectedKeys.size) : countText}
       </AppText>
       <IconButton
         icon="checkmark-done-outline"
