@@ -4,12 +4,12 @@ import type { Language } from './languages';
 const LOCALE_LOADERS: Record<Language, () => object> = {
   de: () => require('./locales/de.json'),
   en: () => require('./locales/en.json'),
-  es: () => require('./locales/en.json'),
-  fr: () => require('./locales/en.json'),
-  'pt-BR': () => require('./locales/en.json'),
-  ru: () => require('./locales/en.json'),
+  es: () => require('./locales/es.json'),
+  fr: () => require('./locales/fr.json'),
+  'pt-BR': () => require('./locales/pt-BR.json'),
+  ru: () => require('./locales/ru.json'),
   uk: () => require('./locales/uk.json'),
-  'zh-Hans': () => require('./locales/en.json'),
+  'zh-Hans': () => require('./locales/zh-Hans.json'),
 };
 
 export function loadLocale(language: Language): object {
