@@ -70,8 +70,18 @@ const config: ExpoConfig = {
         dark: { image: './assets/icon/splash-dark.png', backgroundColor: DARK_BACKGROUND },
       },
     ],
-    // Most radio stations stream over plain HTTP.
-    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+    [
+      'expo-build-properties',
+      {
+        android: {
+          // Most radio stations stream over plain HTTP.
+          usesCleartextTraffic: true,
+          // The inspector of a debug build withholds an Ogg stream's response until it has read
+          // 1 MB, which exceeds the connection timeout.
+          networkInspector: false,
+        },
+      },
+    ],
     [
       'react-native-audio-api',
       {

@@ -73,6 +73,7 @@ export const EXPECTED_MANIFEST_ENTRIES = [
 
 export const EXPECTED_GRADLE_PROPERTIES = [
   'AsyncStorage_db_size_in_MB=128',
+  'EX_DEV_CLIENT_NETWORK_INSPECTOR=false',
   'disableAudioapiFFmpeg=true',
   'disableAudioapiStaticExternalLibs=true',
 ];

@@ -3,6 +3,7 @@ import type { SpectrumAnalyzer, SpectrumSession } from './SpectrumAnalyzer';
 const FFT_SIZE = 1024;
 const MIN_DECIBELS = -90;
 const MAX_DECIBELS = -20;
+const OUTPUT_START_TIMEOUT_MS = 2000;
 
 export interface Waveform {
   sampleRateHz: number;
@@ -59,7 +60,6 @@ export function createWebAudioSpectrumAnalyzer(dependencies: Dependencies): Spec
       const context = dependencies.createContext();
       try {
         await context.resume();
-        assertRunning(context);
         return createSession(context, dependencies.getWaveform);
       } catch (error) {
         await context.close();
@@ -67,13 +67,6 @@ export function createWebAudioSpectrumAnalyzer(dependencies: Dependencies): Spec
       }
     },
   };
-}
-
-/** Creating nodes on a context that does not render eventually blocks react-native-audio-api. */
-function assertRunning(context: AnalyzerContext): void {
-  if (context.state !== 'running') {
-    throw new Error(`AudioContext has state=${context.state}, expected running`);
-  }
 }
 
 /** The buffer outlasts the interval, so that the FFT window does not span the loop point. */
@@ -98,6 +91,7 @@ function createSession(
   mutedGain.connect(context.destination);
 
   const binLevels = new Uint8Array(FFT_SIZE / 2);
+  let suspendedDurationMs = 0;
   let current: { source: SourceNode; sampleRateHz: number } | null = null;
 
   function replaceSource({ samples, sampleRateHz }: Waveform): void {
@@ -117,7 +111,16 @@ function createSession(
   return {
     async readFrame(intervalMs) {
       const waveform = await getWaveform(getSampleCount(intervalMs));
-      assertRunning(context);
+      // On Android the output starts some time after `resume` resolves, and restarts after a route
+      // change. Creating nodes meanwhile would eventually block react-native-audio-api.
+      if (context.state !== 'running') {
+        suspendedDurationMs += intervalMs;
+        if (suspendedDurationMs <= OUTPUT_START_TIMEOUT_MS) return null;
+        throw new Error(
+          `AudioContext has state=${context.state} after timeoutMs=${OUTPUT_START_TIMEOUT_MS}`,
+        );
+      }
+      suspendedDurationMs = 0;
       const analyzed = current;
       analyser.getByteFrequencyData(binLevels);
       replaceSource(waveform);

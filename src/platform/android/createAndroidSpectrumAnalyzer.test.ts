@@ -1,9 +1,12 @@
 import { NativeModules } from 'react-native';
 
-import { createFakeNativeAudioApi } from './testing/createFakeNativeAudioApi';
+import {
+  createFakeNativeAudioApi,
+  OUTPUT_START_DELAY_MS,
+} from './testing/createFakeNativeAudioApi';
 
-// Each AudioContext creates a native worklet runtime.
-jest.mock('react-native-worklets', () => ({ createWorkletRuntime: () => ({}) }));
+jest.mock('react-native-worklets', () => ({ createWorkletRuntime: jest.fn() }));
+jest.useFakeTimers();
 
 const audioApi = createFakeNativeAudioApi();
 const getWaveform = jest.fn(async (sampleCount: number) => ({
@@ -20,11 +23,17 @@ const { createAndroidSpectrumAnalyzer } = jest.requireActual<
   typeof import('./createAndroidSpectrumAnalyzer')
 >('./createAndroidSpectrumAnalyzer');
 
-async function openSession() {
+async function openStartingSession() {
   const session = await createAndroidSpectrumAnalyzer().openSession();
   const context = audioApi.contexts[0]!;
   const getSources = () => context.nodes.filter((node) => node.type === 'source');
   return { session, context, getSources };
+}
+
+async function openSession() {
+  const openedSession = await openStartingSession();
+  jest.advanceTimersByTime(OUTPUT_START_DELAY_MS);
+  return openedSession;
 }
 
 beforeEach(() => {
@@ -75,16 +84,36 @@ describe('createAndroidSpectrumAnalyzer', () => {
     expect(getSources().map((source) => source.playbackState)).toEqual(['stopped', 'started']);
   });
 
-  it('rejects and creates no node while the context is not running', async () => {
-    const { session, context, getSources } = await openSession();
-    context.state = 'suspended';
-    await expect(session.readFrame(50)).rejects.toThrow('state=suspended');
+  it('returns null and creates no source while the output is starting', async () => {
+    const { session, getSources } = await openStartingSession();
+    expect(await session.readFrame(50)).toBeNull();
     expect(getSources()).toEqual([]);
+  });
+
+  it('returns frames again after the output has restarted', async () => {
+    const { session, context } = await openSession();
+    await session.readFrame(50);
+    context.state = 'suspended';
+    await session.readFrame(50);
+    context.state = 'running';
+    expect(await session.readFrame(50)).not.toBeNull();
+  });
+
+  it('rejects once the output has been suspended for more than 2 s', async () => {
+    const { session, context } = await openSession();
+    context.state = 'suspended';
+    await session.readFrame(2000);
+    await expect(session.readFrame(50)).rejects.toThrow('state=suspended');
+  });
+
+  it('creates no worklet runtime for a session', async () => {
+    await openSession();
+    expect(jest.requireMock('react-native-worklets').createWorkletRuntime).not.toHaveBeenCalled();
   });
 
   it('closes a context that does not start', async () => {
     audioApi.canStartOutput = false;
-    await expect(openSession()).rejects.toThrow('state=suspended');
+    await expect(openSession()).rejects.toThrow('Failed to resume');
     expect(audioApi.contexts[0]?.state).toBe('closed');
   });
 

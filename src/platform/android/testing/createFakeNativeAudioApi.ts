@@ -1,4 +1,5 @@
 const CONTEXT_SAMPLE_RATE_HZ = 48_000;
+export const OUTPUT_START_DELAY_MS = 100;
 
 interface FakeNativeNode {
   type: string;
@@ -13,7 +14,7 @@ export interface FakeNativeAudioContext {
 
 export interface FakeNativeAudioApi {
   contexts: FakeNativeAudioContext[];
-  /** While false, `resume` leaves a context suspended, as when no output stream opens. */
+  /** While false, `resume` rejects, as when no output stream opens. */
   canStartOutput: boolean;
   /** Register this as the TurboModule `AudioAPIModule`. */
   turboModule: { install(): boolean; getDevicePreferredSampleRate(): number };
@@ -68,7 +69,13 @@ export function createFakeNativeAudioApi(): FakeNativeAudioApi {
           maxDecibels: -30,
           getByteFrequencyData: (binLevels: Uint8Array) => binLevels.fill(128),
         }),
-      resume: async () => void (context.state = fake.canStartOutput ? 'running' : 'suspended'),
+      async resume() {
+        if (!fake.canStartOutput) throw new Error('Failed to resume audio context.');
+        // Oboe starts its stream asynchronously, and `state` follows the stream.
+        setTimeout(() => {
+          if (context.state === 'suspended') context.state = 'running';
+        }, OUTPUT_START_DELAY_MS);
+      },
       close: async () => void (context.state = 'closed'),
     };
     fake.contexts.push(context);
