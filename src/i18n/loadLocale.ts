@@ -1,6 +1,6 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- An import would evaluate every locale at startup. */
 import type { Language } from './languages';
 
+// An import would evaluate every locale at startup.
 const LOCALE_LOADERS: Record<Language, () => object> = {
   de: () => require('./locales/de.json'),
   en: () => require('./locales/en.json'),
