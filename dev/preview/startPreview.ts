@@ -1,6 +1,6 @@
 import { createServices, type Services } from '../../src/services/createServices';
-import { getRecordKey } from '../../src/services/storage/loadRecord';
 import { DEFAULT_SETTINGS } from '../../src/services/settings/Settings';
+import { getRecordKey } from '../../src/services/storage/loadRecord';
 import { createPreviewPlatform } from './createPreviewPlatform';
 import { emulateTouchMode } from './emulateTouchMode';
 import type { Preview, Scenario } from './Scenario';

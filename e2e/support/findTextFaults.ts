@@ -1,13 +1,11 @@
 /**
  * Runs in the page. Lists text that an ancestor or the window cuts off, and text that overlaps
- * other text. Scrolling and a deliberate ellipsis are not faults; the caller checks what may end
- * in one.
+ * other text. Only a row of fixed height may end in an ellipsis, and its label must be whole.
  */
-export function findTextFaults(): { faults: string[]; truncatedTexts: string[] } {
+export function findTextFaults(): string[] {
   const TOLERANCE = 2;
   const faults: string[] = [];
-  const truncatedTexts: string[] = [];
-  const lines: { text: string; rect: DOMRect; node: Node; layer: Element | null }[] = [];
+  const words: { text: string; rect: DOMRect; node: Node; layer: Element | null }[] = [];
 
   function listAncestors(element: Element | null): Element[] {
     return element ? [element, ...listAncestors(element.parentElement)] : [];
@@ -31,18 +29,21 @@ export function findTextFaults(): { faults: string[]; truncatedTexts: string[] }
 
   function isTruncated(element: Element): boolean {
     const { textOverflow, webkitLineClamp } = getComputedStyle(element);
-    if (webkitLineClamp !== 'none') return element.scrollHeight > element.clientHeight * 1.25;
+    if (webkitLineClamp !== 'none') return element.scrollHeight > element.clientHeight * 1.2;
     return textOverflow === 'ellipsis' && element.scrollWidth > element.clientWidth;
   }
 
-  /** The line box, since a font's own ascent and descent may exceed the line height. */
-  function getLineRects(node: Node, element: Element): DOMRect[] {
-    const range = document.createRange();
-    range.selectNodeContents(node);
+  /** One em high, since a font's own ascent and descent may exceed the line height. */
+  function getWordRects(node: Node, element: Element): DOMRect[] {
     const height = parseFloat(getComputedStyle(element).fontSize);
-    return [...range.getClientRects()]
-      .filter((rect) => rect.width > height / 2 + TOLERANCE || node.textContent.length === 1)
-      .map((rect) => new DOMRect(rect.x, rect.y + (rect.height - height) / 2, rect.width, height));
+    return [...node.textContent.matchAll(/\S+/g)].flatMap((word) => {
+      const range = document.createRange();
+      range.setStart(node, word.index);
+      range.setEnd(node, word.index + word[0].length);
+      return [...range.getClientRects()].map(
+        (rect) => new DOMRect(rect.x, rect.y + (rect.height - height) / 2, rect.width, height),
+      );
+    });
   }
 
   const walker = document.createTreeWalker(document.getElementById('root'), NodeFilter.SHOW_TEXT);
@@ -55,7 +56,8 @@ export function findTextFaults(): { faults: string[]; truncatedTexts: string[] }
       element.checkVisibility({ opacityProperty: true }) && !element.closest('[inert]');
     if (text === '' || isIconGlyph || !isShown) continue;
     if (isTruncated(element)) {
-      truncatedTexts.push(text);
+      const isInLabel = element.closest('[tabindex][aria-label]')?.ariaLabel.includes(text);
+      if (!isInLabel) faults.push(`truncated: ${text}`);
       continue;
     }
     const ancestors = listAncestors(element);
@@ -64,16 +66,16 @@ export function findTextFaults(): { faults: string[]; truncatedTexts: string[] }
       (ancestor) =>
         isScrollable(ancestor, 'overflowY') || ancestor.matches('[data-testid=snackbar]'),
     );
-    for (const rect of getLineRects(node, element)) {
+    for (const rect of getWordRects(node, element)) {
       if (isCutOff(rect, ancestors, 'overflowX') || isCutOff(rect, ancestors, 'overflowY')) {
         faults.push(`cut off: ${text}`);
       }
-      lines.push({ text, rect, node, layer });
+      words.push({ text, rect, node, layer });
     }
   }
 
-  for (const [index, first] of lines.entries()) {
-    for (const second of lines.slice(index + 1)) {
+  for (const [index, first] of words.entries()) {
+    for (const second of words.slice(index + 1)) {
       const width =
         Math.min(first.rect.right, second.rect.right) - Math.max(first.rect.x, second.rect.x);
       const height =
@@ -84,5 +86,5 @@ export function findTextFaults(): { faults: string[]; truncatedTexts: string[] }
       }
     }
   }
-  return { faults, truncatedTexts };
+  return faults;
 }

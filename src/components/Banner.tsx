@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { createStyles } from '../theme/createStyles';
 import { useTheme } from '../theme/useTheme';
+import { AccessibleGroup } from './AccessibleGroup';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -25,7 +26,7 @@ export function Banner({ icon, title, message, isError, action }: BannerProps): 
   return (
     <View style={[styles.banner, isError && styles.errorBanner]}>
       <Icon name={icon} color={color} />
-      <View style={isLargeText ? styles.stackedTexts : styles.texts} accessible>
+      <AccessibleGroup style={isLargeText ? styles.stackedTexts : styles.texts}>
         <AppText variant="button" color={color}>
           {title}
         </AppText>
@@ -34,7 +35,7 @@ export function Banner({ icon, title, message, isError, action }: BannerProps): 
             {message}
           </AppText>
         )}
-      </View>
+      </AccessibleGroup>
       {action && <Button isCompact variant="outlined" {...action} />}
     </View>
   );

@@ -15,17 +15,29 @@ export interface DialogProps {
   /** `onPress` does not close the dialog, so that a form can stay open on an error. */
   action?: { label: string; isDestructive?: boolean; onPress: () => void };
   onClose: () => void;
-  /** Form fields. With them, a tap outside does not close the dialog and lose typed text. */
+  /**
+   * Form fields. With them, a tap outside does not close the dialog and lose typed text.
+   * They must be uncontrolled, since the portal delivers a new `value` one commit late.
+   */
   children?: ReactNode;
 }
 
 /** A centred dialog that is open while it is mounted. */
-export function Dialog({ title, message, action, onClose, children }: DialogProps): ReactNode {
+export function Dialog(props: DialogProps): ReactNode {
+  return (
+    <Overlay label={props.title} onClose={props.onClose}>
+      <DialogContent {...props} />
+    </Overlay>
+  );
+}
+
+/** Rendered inside the portal, where the insets are the window's and not a tab screen's. */
+function DialogContent({ title, message, action, onClose, children }: DialogProps): ReactNode {
   const styles = useStyles();
   const { translate } = useTranslator();
   const insets = useSafeAreaInsets();
   return (
-    <Overlay label={title} onClose={onClose}>
+    <>
       <Scrim onPress={children ? undefined : onClose} />
       <View style={[styles.layer, { marginTop: insets.top, marginBottom: insets.bottom }]}>
         <View style={styles.dialog}>
@@ -51,7 +63,7 @@ export function Dialog({ title, message, action, onClose, children }: DialogProp
           </ScrollView>
         </View>
       </View>
-    </Overlay>
+    </>
   );
 }
 

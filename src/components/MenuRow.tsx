@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { createStyles } from '../theme/createStyles';
 import { useTheme } from '../theme/useTheme';
+import { AccessibleGroup } from './AccessibleGroup';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { SwitchIndicator } from './Switch';
@@ -38,7 +39,7 @@ export function MenuRow(props: MenuRowProps): ReactNode {
       {icon && !isLargeText && (
         <Icon name={icon} color={isDestructive ? 'error' : 'textSecondary'} />
       )}
-      <View style={styles.texts} accessible={!onPress}>
+      <AccessibleGroup style={styles.texts} accessible={!onPress}>
         <View style={styles.labelAndValue}>
           <AppText variant="rowTitle" color={labelColor}>
             {label}
@@ -50,7 +51,7 @@ export function MenuRow(props: MenuRowProps): ReactNode {
             {description}
           </AppText>
         )}
-      </View>
+      </AccessibleGroup>
       {props.trailing}
       {isOn !== undefined && <SwitchIndicator isOn={isOn} />}
       {isSelected !== undefined && (

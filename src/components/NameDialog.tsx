@@ -37,7 +37,7 @@ export function NameDialog(props: NameDialogProps): ReactNode {
         autoFocus
         selectTextOnFocus
         label={translate('common.name')}
-        value={name}
+        defaultValue={initialName}
         errorMessage={errorMessage}
         enterKeyHint="done"
         submitBehavior="submit"

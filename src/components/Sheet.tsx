@@ -2,8 +2,8 @@ import BottomSheet, {
   BottomSheetScrollView,
   useBottomSheetTimingConfigs,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useRef } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '../theme/createStyles';
@@ -26,7 +26,17 @@ const MAX_SHEET_WIDTH = 560;
 const DRAG_THRESHOLD = 12;
 
 /** A bottom sheet that is open while it is mounted. It fits its content, which scrolls if tall. */
-export function Sheet({ title, header, isPadded, onClose, children }: SheetProps): ReactNode {
+export function Sheet(props: SheetProps): ReactNode {
+  useEffect(() => Keyboard.dismiss(), []);
+  return (
+    <Overlay label={props.title} onClose={props.onClose}>
+      <SheetContent {...props} />
+    </Overlay>
+  );
+}
+
+/** Rendered inside the portal, where the insets are the window's and not a tab screen's. */
+function SheetContent({ title, header, isPadded, onClose, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const { durationMs, spacing } = useTheme();
   const insets = useSafeAreaInsets();
@@ -35,7 +45,7 @@ export function Sheet({ title, header, isPadded, onClose, children }: SheetProps
   const animationConfigs = useBottomSheetTimingConfigs({ duration: durationMs.push });
 
   return (
-    <Overlay label={title} onClose={onClose}>
+    <>
       <Scrim onPress={() => sheetRef.current?.close()} />
       <BottomSheet
         ref={sheetRef}
@@ -67,7 +77,7 @@ export function Sheet({ title, header, isPadded, onClose, children }: SheetProps
           <View style={isPadded && styles.paddedContent}>{children}</View>
         </BottomSheetScrollView>
       </BottomSheet>
-    </Overlay>
+    </>
   );
 }
 

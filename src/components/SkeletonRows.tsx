@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '../theme/createStyles';
+import { AccessibleGroup } from './AccessibleGroup';
 import { useTranslator } from './useTranslator';
 
 const TITLE_WIDTHS = ['62%', '48%', '70%', '54%', '66%', '42%'] as const;
@@ -10,7 +11,7 @@ export function SkeletonRows(): ReactNode {
   const styles = useStyles();
   const { translate } = useTranslator();
   return (
-    <View accessible role="progressbar" aria-label={translate('common.loading')}>
+    <AccessibleGroup role="progressbar" aria-label={translate('common.loading')}>
       {TITLE_WIDTHS.map((width) => (
         <View key={width} style={styles.row}>
           <View style={[styles.block, styles.artwork]} />
@@ -20,7 +21,7 @@ export function SkeletonRows(): ReactNode {
           </View>
         </View>
       ))}
-    </View>
+    </AccessibleGroup>
   );
 }
 

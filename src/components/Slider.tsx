@@ -30,7 +30,7 @@ interface SliderProps extends Omit<AdjustableOptions, 'increment' | 'onAdjust'> 
 
 const THUMB_SIZE = 14;
 const GRADIENT_THUMB_SIZE = 26;
-const DRAG_THRESHOLD = 4;
+const DRAG_THRESHOLD = 8;
 
 export function Slider(props: SliderProps): ReactNode {
   const { value, minimum, maximum, step, onChange, onCommit, gradient, isDisabled } = props;
@@ -58,6 +58,7 @@ export function Slider(props: SliderProps): ReactNode {
   const pan = Gesture.Pan()
     .enabled(!isDisabled)
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .onUpdate(({ x }) => {
       const nextValue = getValueAt(x);
       if (nextValue === dragValue.get()) return;

@@ -11,7 +11,6 @@ import { useTranslator } from './useTranslator';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
-  value: string;
   onChangeText: (text: string) => void;
   errorMessage?: string;
   /** A pill with a magnifier and a clear button, whose label is the placeholder. */
@@ -68,7 +67,7 @@ export function TextField(props: TextFieldProps): ReactNode {
             props.onBlur?.(event);
           }}
         />
-        {isSearch && props.value !== '' && (
+        {isSearch && Boolean(props.value) && (
           <IconButton
             icon="close-circle"
             size={iconSize.trailing}

@@ -1,16 +1,17 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import type { Theme } from './createTheme';
 
 /** Maps the tokens onto every Material colour role, so that no default purple remains. */
 export function createPaperTheme({ colors, isDark, typography }: Theme): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   const { fontFamily } = typography.body;
   return {
-    ...baseTheme,
+    // Paper's Babel plugin cannot map MD3DarkTheme, whose import would bundle all of Paper.
+    ...DefaultTheme,
+    dark: isDark,
     fonts: configureFonts({ config: { fontFamily, fontWeight: 'normal', letterSpacing: 0 } }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.accent,
       onPrimary: colors.background,
       primaryContainer: colors.accentFill,

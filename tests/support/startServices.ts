@@ -1,6 +1,6 @@
+import { addDemoLibrary } from '../../dev/demo/demoLibrary';
 import { createFakePlatform, type FakePlatform } from '../../dev/fakes/createFakePlatform';
 import { createFakeScheduler } from '../../dev/fakes/createFakeScheduler';
-import { addDemoLibrary } from '../../dev/demo/demoLibrary';
 import { createServices, type Services } from '../../src/services/createServices';
 
 /** A fake device that holds the demo library, with every permission granted. */

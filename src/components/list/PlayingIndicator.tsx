@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
@@ -18,10 +19,12 @@ const BAR_KEYFRAMES = {
 export function PlayingIndicator({ isPlaying }: { isPlaying: boolean }): ReactNode {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
+  // A hidden screen stays mounted, and its animations would still request every frame.
+  const isScreenFocused = useIsFocused();
   return (
     <View style={styles.bars}>
       {BARS.map(({ restingScale, durationMs }) =>
-        isPlaying && !isMotionReduced ? (
+        isPlaying && isScreenFocused && !isMotionReduced ? (
           <Animated.View
             key={durationMs}
             style={[

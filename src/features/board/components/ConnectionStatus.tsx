@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { AccessibleGroup } from '../../../components/AccessibleGroup';
 import { AppText } from '../../../components/AppText';
 import { Icon, type IconName } from '../../../components/Icon';
 import { useAnnouncement } from '../../../components/useAnnouncement';
@@ -51,7 +52,7 @@ export function ConnectionStatus(): ReactNode {
   useAnnouncement(errorText ?? stateText);
 
   return (
-    <View accessible style={styles.status}>
+    <AccessibleGroup style={styles.status}>
       <View style={styles.stateRow}>
         {!isLargeText && <Icon name={icon} size={iconSize.trailing} color={color} />}
         <AppText variant="rowTitle" color={color} align="center">
@@ -68,7 +69,7 @@ export function ConnectionStatus(): ReactNode {
           {translate('board.retryProgress', { number: retryNumber, total: MAX_RETRY_COUNT })}
         </AppText>
       )}
-    </View>
+    </AccessibleGroup>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { AccessibleGroup } from '../../../components/AccessibleGroup';
 import { AppText } from '../../../components/AppText';
 import { Icon, type IconName } from '../../../components/Icon';
 import { MenuRow } from '../../../components/MenuRow';
@@ -23,7 +24,7 @@ function MessageRow({ icon, label, stateKey }: MessageRowProps): ReactNode {
   const { translate } = useTranslator();
   const line = useBoardState(stateKey);
   return (
-    <View accessible style={styles.row}>
+    <AccessibleGroup style={styles.row}>
       <View style={styles.label}>
         <Icon name={icon} size={iconSize.small} color="textSecondary" />
         <AppText variant="subtitle" color="textSecondary">
@@ -37,7 +38,7 @@ function MessageRow({ icon, label, stateKey }: MessageRowProps): ReactNode {
           {line}
         </AppText>
       )}
-    </View>
+    </AccessibleGroup>
   );
 }
 

@@ -81,7 +81,7 @@ export function DirectoryContent({ listing }: { listing: DirectoryListing }): Re
         title={name}
         tint={tint}
         scrollOffset={scrollOffset}
-        collapseOffset={(headerSize?.height ?? Infinity) - touchTarget}
+        collapseOffset={(headerSize?.height ?? Number.MAX_SAFE_INTEGER) - touchTarget}
         playAction={{
           label: translate('directories.playDirectory'),
           onPress: () => playDirectory(false),

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { useStore } from 'zustand';
 
+import { AccessibleGroup } from '../../../components/AccessibleGroup';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { useServices } from '../../../components/ServicesContext';
@@ -27,14 +28,14 @@ export function ScanStatus(): ReactNode {
       },
     );
     return (
-      <View accessible role="progressbar" aria-label={text} style={styles.progress}>
+      <AccessibleGroup role="progressbar" aria-label={text} style={styles.progress}>
         <View aria-hidden>
           <ActivityIndicator size={iconSize.small} />
         </View>
         <AppText variant="subtitle" color="textSecondary">
           {text}
         </AppText>
-      </View>
+      </AccessibleGroup>
     );
   }
   if (!error) return null;

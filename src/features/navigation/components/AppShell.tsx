@@ -54,7 +54,7 @@ export function AppShell(props: TabSelectorProps & { children: ReactNode }): Rea
         )}
       </View>
       <View
-        style={{ paddingBottom: insets.bottom }}
+        style={{ paddingBottom: isTyping ? 0 : insets.bottom }}
         onLayout={(event) => setBottomBarHeight(event.nativeEvent.layout.height)}
       >
         {hasMiniPlayer && isControlsBottom && <MiniPlayer nowPlaying={nowPlaying} />}

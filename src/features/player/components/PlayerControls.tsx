@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { AccessibleGroup } from '../../../components/AccessibleGroup';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
@@ -26,7 +27,7 @@ export function PlayerControls({ nowPlaying }: { nowPlaying: NowPlaying }): Reac
   const station = nowPlaying.kind === 'station' ? nowPlaying.station : undefined;
   return (
     <View style={styles.controls}>
-      <View accessible style={styles.texts}>
+      <AccessibleGroup style={styles.texts}>
         <AppText variant="headline" role="heading" align="center" numberOfLines={maxLineCount}>
           {title}
         </AppText>
@@ -38,7 +39,7 @@ export function PlayerControls({ nowPlaying }: { nowPlaying: NowPlaying }): Reac
         >
           {subtitle}
         </AppText>
-      </View>
+      </AccessibleGroup>
       {station ? <StreamStatusBar /> : <PositionBar isDisabled={nowPlaying.isMissing} />}
       <TransportControls station={station} />
       <VolumeSlider />

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { AccessibleGroup } from '../../../components/AccessibleGroup';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { HEADER_HEIGHT } from '../../../components/ScreenHeader';
@@ -34,18 +35,18 @@ export function PlayerHeader(): ReactNode {
   return (
     <View style={styles.bar}>
       <SearchButton />
-      <View accessible={source !== null} style={styles.texts}>
+      <AccessibleGroup accessible={source !== null} style={styles.texts}>
         {source && !isLargeText && (
           <AppText variant="overline" align="center">
             {translate(SOURCE_KEYS[source.kind])}
           </AppText>
         )}
         {sourceName && (
-          <AppText variant="button" align="center" numberOfLines={1}>
+          <AppText variant="button" align="center" numberOfLines={isLargeText ? undefined : 1}>
             {sourceName}
           </AppText>
         )}
-      </View>
+      </AccessibleGroup>
       <IconButton
         icon="ellipsis-vertical"
         label={translate('player.options')}

@@ -8,7 +8,9 @@ import { Slider } from '../../../components/Slider';
 import { useTranslator } from '../../../components/useTranslator';
 import { formatClockDuration } from '../../../lib/formatClockDuration';
 import { createStyles } from '../../../theme/createStyles';
+import { usePlayback } from '../hooks/usePlayback';
 
+const MINUTE_MS = 60_000;
 const DRAG_STEP_MS = 1000;
 const KEY_INCREMENT_MS = 5000;
 
@@ -19,7 +21,15 @@ export function PositionBar({ isDisabled }: { isDisabled: boolean }): ReactNode 
   const { positionMs, durationMs } = useStore(playback.progressStore);
   const [dragPositionMs, setDragPositionMs] = useState<number>();
 
+  // While playing, the spoken position changes once a minute or on a seek, so that it stays quiet.
+  const [seekTargetMs, setSeekTargetMs] = useState(0);
+  const minuteStartMs = positionMs - (positionMs % MINUTE_MS);
+  const isSeekInMinute = seekTargetMs >= minuteStartMs && seekTargetMs < minuteStartMs + MINUTE_MS;
+  const quietPositionMs = isSeekInMinute ? seekTargetMs : minuteStartMs;
+  const spokenPositionMs = usePlayback('isPlayIntended') ? quietPositionMs : positionMs;
+
   function seekTo(targetMs: number): void {
+    setSeekTargetMs(targetMs);
     playback.seekTo(targetMs);
     setDragPositionMs(undefined);
   }
@@ -35,7 +45,7 @@ export function PositionBar({ isDisabled }: { isDisabled: boolean }): ReactNode 
         step={DRAG_STEP_MS}
         increment={KEY_INCREMENT_MS}
         valueText={translate('player.positionValue', {
-          position: formatSpokenDuration(positionMs),
+          position: formatSpokenDuration(spokenPositionMs),
           duration: formatSpokenDuration(durationMs),
         })}
         isDisabled={isDisabled || durationMs === 0}

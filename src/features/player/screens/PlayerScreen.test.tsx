@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { renderApp } from '../../../../tests/support/renderApp';
 import { playDemoAlbum } from '../../../../tests/support/demoAlbum';
+import { renderApp } from '../../../../tests/support/renderApp';
 
 const renderPlaying = (path = '/') => renderApp({ path, prepareServices: playDemoAlbum });
 
@@ -24,9 +24,18 @@ test('the Player shows title, artist, album and the source', async () => {
   expect(screen.getByText('Playing from folder')).toBeOnTheScreen();
 });
 
-test('the position is spoken in words', async () => {
+test('while playing, the spoken position changes only with the minute', async () => {
   const app = await renderPlaying();
   await app.advanceTime(87_500);
+  expect(screen.getByLabelText('Position')).toHaveAccessibilityValue({
+    text: '1 minute of 3 minutes 6 seconds',
+  });
+});
+
+test('while paused, the exact position is spoken in words', async () => {
+  const app = await renderPlaying();
+  await app.advanceTime(87_500);
+  await app.pressControl('Pause');
   expect(screen.getByLabelText('Position')).toHaveAccessibilityValue({
     text: '1 minute 27 seconds of 3 minutes 6 seconds',
   });

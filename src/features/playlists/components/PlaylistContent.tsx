@@ -88,7 +88,7 @@ export function PlaylistContent({ playlist }: { playlist: Playlist }): ReactNode
         title={name}
         tint={tint}
         scrollOffset={scrollOffset}
-        collapseOffset={(headerSize?.height ?? Infinity) - touchTarget}
+        collapseOffset={(headerSize?.height ?? Number.MAX_SAFE_INTEGER) - touchTarget}
         playAction={isPlayable ? playAction : undefined}
         actions={
           <>

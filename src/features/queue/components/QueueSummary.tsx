@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { AccessibleGroup } from '../../../components/AccessibleGroup';
 import { AppText } from '../../../components/AppText';
 import { useServices } from '../../../components/ServicesContext';
 import { useTranslator } from '../../../components/useTranslator';
@@ -28,10 +28,10 @@ export function QueueSummary(): ReactNode {
   }
 
   return (
-    <View accessible role="group" aria-label={formatSummary(formatSpokenDuration)}>
+    <AccessibleGroup role="group" aria-label={formatSummary(formatSpokenDuration)}>
       <AppText variant="subtitle" color="textSecondary">
         {formatSummary(formatDuration)}
       </AppText>
-    </View>
+    </AccessibleGroup>
   );
 }

@@ -63,7 +63,7 @@ export function CustomStationDialog(props: CustomStationDialogProps): ReactNode 
       <TextField
         autoFocus
         label={translate('common.name')}
-        value={input.name}
+        defaultValue={station?.name}
         errorMessage={errors.name && translate(nameErrorKey, { limit: MAX_NAME_LENGTH })}
         autoCapitalize="words"
         enterKeyHint="next"
@@ -75,7 +75,7 @@ export function CustomStationDialog(props: CustomStationDialogProps): ReactNode 
         ref={urlFieldRef}
         label={translate('radio.streamUrl')}
         placeholder="https://"
-        value={input.streamUrl}
+        defaultValue={station?.streamUrl}
         errorMessage={errors.streamUrl && translate(...URL_ERROR_MESSAGES[errors.streamUrl])}
         inputMode="url"
         autoCapitalize="none"

@@ -31,7 +31,6 @@ export function MinutesDialog({ onClose }: { onClose: () => void }): ReactNode {
         enterKeyHint="done"
         submitBehavior="submit"
         label={translate('sleepTimer.minutesRange', SLEEP_MINUTES_RANGE)}
-        value={text}
         errorMessage={
           isInvalid ? translate('sleepTimer.minutesError', SLEEP_MINUTES_RANGE) : undefined
         }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { AccessibleGroup } from '../../../components/AccessibleGroup';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { useServices } from '../../../components/ServicesContext';
@@ -69,13 +70,13 @@ export function SleepTimerStatus(): ReactNode {
   );
 
   return (
-    <View accessible role="timer" aria-label={spokenLabel} style={styles.status}>
+    <AccessibleGroup role="timer" aria-label={spokenLabel} style={styles.status}>
       {isLargeText || isShortWindow ? (
         content
       ) : (
         <ProgressRing fraction={getRemainingFraction(state)}>{content}</ProgressRing>
       )}
-    </View>
+    </AccessibleGroup>
   );
 }
 

@@ -3,13 +3,13 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
+import { OptionsSheet } from '../../../components/OptionsSheet';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useDismissAction } from '../../../components/useDismissAction';
 import type { TrackEntry } from '../../../components/useTrackList';
 import { useTranslator } from '../../../components/useTranslator';
-import { Button } from '../../../components/Button';
-import { OptionsSheet } from '../../../components/OptionsSheet';
 import { createStyles } from '../../../theme/createStyles';
 import { useTheme } from '../../../theme/useTheme';
 import { AddToPlaylistSheet } from '../../playlists/components/AddToPlaylistSheet';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { AccessibleGroup } from '../../../components/AccessibleGroup';
 import { AppText } from '../../../components/AppText';
 import { useServices } from '../../../components/ServicesContext';
 import { Sheet } from '../../../components/Sheet';
@@ -41,12 +41,12 @@ export function TrackDetailsSheet(props: { track: Track; onClose: () => void }):
       {details.map(
         ([labelKey, value]) =>
           value && (
-            <View key={labelKey} accessible style={styles.detail}>
+            <AccessibleGroup key={labelKey} style={styles.detail}>
               <AppText color="textSecondary" style={styles.label}>
                 {translate(labelKey)}
               </AppText>
               <AppText style={styles.value}>{value}</AppText>
-            </View>
+            </AccessibleGroup>
           ),
       )}
     </Sheet>
