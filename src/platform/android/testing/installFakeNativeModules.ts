@@ -1,5 +1,6 @@
 import { NativeModules } from 'react-native';
 
+import appConfig from '../../../../app.config';
 import { createFakeNativeAppState } from './createFakeNativeAppState';
 import { createFakeNativeAsyncStorage } from './createFakeNativeAsyncStorage';
 import { createFakeNativeAudioApi } from './createFakeNativeAudioApi';
@@ -11,7 +12,6 @@ import { createFakeNativeMediaLibrary } from './createFakeNativeMediaLibrary';
 import { createFakeNativeSystemControls } from './createFakeNativeSystemControls';
 import { createFakeNativeTimePickers } from './createFakeNativeTimePickers';
 import { createFakeNativeTrackPlayer } from './createFakeNativeTrackPlayer';
-import appConfig from '../../../../app.config';
 
 /** Fakes every native module that jest-expo does not. Call it before importing an adapter. */
 export function installFakeNativeModules() {
