@@ -34,9 +34,11 @@ export interface DirectoryListing extends DirectorySummary {
 export interface LibraryCatalog {
   /**
    * Serves every id; an unknown one gives a missing track titled by its file name.
-   * The result keeps its identity until the track's directory or availability changes.
+   * A recently requested track keeps its identity until one of its fields changes.
    */
   getTrack(trackId: string): Track;
+  /** Returns null for a missing track. Builds and caches no `Track`, so it suits long lists. */
+  getPlayableDurationMs(trackId: string): number | null;
   /** Returns undefined for a directory that is unavailable, hidden or without tracks. */
   getDirectoryListing(directoryId: string): DirectoryListing | undefined;
   /** The "Music folders" of the root screen. */

@@ -1,3 +1,4 @@
+import { createLruCache } from '../../lib/createLruCache';
 import type { Artwork, MediaLibrary } from '../../platform/MediaLibrary';
 import type { ArtworkSize, LibraryService } from './LibraryService';
 import type { Track } from './Track';
@@ -18,26 +19,15 @@ export function createArtworkLoader(
   dependencies: Dependencies,
 ): Pick<LibraryService, 'getCachedArtwork' | 'loadArtwork'> {
   const { mediaLibrary, getTrack, getSourceUri } = dependencies;
-  /** In order of use, the least recent first. */
-  const cache = new Map<string, Artwork | null>();
+  const cache = createLruCache<string, Artwork | null>(MAX_CACHED_ARTWORK_COUNT);
   const requests = new Map<string, Promise<Artwork | null>>();
   const waitingReads: (() => void)[] = [];
   let activeReadCount = 0;
 
-  function cacheArtwork(key: string, artwork: Artwork | null): void {
-    cache.delete(key);
-    cache.set(key, artwork);
-    const [oldestKey] = cache.keys();
-    if (cache.size > MAX_CACHED_ARTWORK_COUNT && oldestKey) cache.delete(oldestKey);
-  }
-
   function getCachedArtwork(trackId: string, size: ArtworkSize): Artwork | null | undefined {
     const track = getTrack(trackId);
     if (track.isMissing) return null;
-    const key = `${size}:${getContentKey(track)}`;
-    const artwork = cache.get(key);
-    if (artwork !== undefined) cacheArtwork(key, artwork);
-    return artwork;
+    return cache.getValue(`${size}:${getContentKey(track)}`);
   }
 
   async function readArtwork(
@@ -55,7 +45,7 @@ export function createArtworkLoader(
         cacheKey: getContentKey(track),
         sizePx: ARTWORK_SIZES_PX[size],
       });
-      cacheArtwork(key, artwork);
+      cache.setValue(key, artwork);
       return artwork;
     } catch {
       // A failure is not cached, so the next request reads again.

@@ -3,6 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { VOLUME_KINDS } from '../../platform/MediaLibrary';
 import type { Settings } from '../settings/Settings';
 import { type CatalogSource, createLibraryCatalog, type TreeCatalog } from './createLibraryCatalog';
+import { createTrackCache } from './createTrackCache';
 import type { VolumeAccess } from './createVolumeAccess';
 import type { StoredVolume } from './libraryRecord';
 import type { Volume } from './LibraryService';
@@ -57,6 +58,7 @@ export function createCatalogBuilder(
   access: VolumeAccess,
   externalTracks: ReadonlyMap<string, Track>,
 ): CatalogBuilder {
+  const trackCache = createTrackCache();
   let previous: (CatalogState & { source: CatalogSource }) | undefined;
 
   return (storedVolumes, { hiddenDirectoryIds, trackSortOrders }) => {
@@ -72,7 +74,7 @@ export function createCatalogBuilder(
     const catalog =
       previous && isSameSource(previous.source, source)
         ? previous.catalog
-        : createLibraryCatalog(source);
+        : createLibraryCatalog(source, trackCache);
     let volumes = listVolumes(source, catalog, access);
     if (previous && JSON.stringify(previous.volumes) === JSON.stringify(volumes)) {
       volumes = previous.volumes;

@@ -1,9 +1,11 @@
+import { createLruCache } from '../../lib/createLruCache';
 import type { Settings, TrackSortOrder } from '../settings/Settings';
+import type { TrackCache } from './createTrackCache';
 import {
-  createUnknownTrack,
-  findStoredTrack,
+  findFileByPath,
   getDirectoryTracks,
   getPackedTrackIds,
+  readTrack,
 } from './directoryTracks';
 import {
   buildDirectoryTree,
@@ -19,6 +21,8 @@ import type { StoredVolume } from './libraryRecord';
 import { applySortOrder, isSingleAlbum } from './sortTracks';
 import type { Track } from './Track';
 
+const MAX_CACHED_LISTING_COUNT = 16;
+
 export interface CatalogSource extends Pick<Settings, 'hiddenDirectoryIds' | 'trackSortOrders'> {
   storedVolumes: readonly StoredVolume[];
   /** The readable entries of `storedVolumes`, in display order. */
@@ -31,15 +35,17 @@ export interface TreeCatalog extends LibraryCatalog {
   rootNodes: readonly DirectoryNode[];
 }
 
-export function createLibraryCatalog(source: CatalogSource): TreeCatalog {
+export function createLibraryCatalog(source: CatalogSource, trackCache: TrackCache): TreeCatalog {
   const { storedVolumes, availableVolumes, hiddenDirectoryIds, trackSortOrders } = source;
-  const volumesById = new Map(storedVolumes.map((volume) => [volume.id, volume]));
+  const availableVolumesById = new Map(availableVolumes.map((volume) => [volume.id, volume]));
   const trees = new Map(
     availableVolumes.map((volume) => [volume.id, buildDirectoryTree(volume, hiddenDirectoryIds)]),
   );
   const rootNodes = [...trees.values()].flatMap((tree) => tree.get('') ?? []);
-  const tracksById = new Map<string, Track>();
-  const listings = new Map<DirectoryNode, DirectoryListing>();
+  const getStoredTrack = trackCache.memoizeReader((trackId) =>
+    readTrack(trackId, storedVolumes, availableVolumes),
+  );
+  const listings = createLruCache<DirectoryNode, DirectoryListing>(MAX_CACHED_LISTING_COUNT);
   let topDirectories: DirectorySummary[] | undefined;
 
   function findNode(directoryId: string): DirectoryNode | undefined {
@@ -47,31 +53,23 @@ export function createLibraryCatalog(source: CatalogSource): TreeCatalog {
     return trees.get(volumeId)?.get(relativePath);
   }
 
-  function lookUpTrack(trackId: string): Track {
-    const { volumeId, relativePath } = parseLibraryId(trackId);
-    const volume = volumesById.get(volumeId);
-    const storedTrack = volume && findStoredTrack(volume, relativePath, trees.has(volumeId));
-    const track = storedTrack ?? createUnknownTrack(trackId);
-    tracksById.set(trackId, track);
-    return track;
-  }
-
   function getSortOrder(node: DirectoryNode): TrackSortOrder {
     return trackSortOrders[getNodeId(node)] ?? 'trackOrder';
   }
 
-  function getSortedTracks(node: DirectoryNode): Track[] {
-    if (!node.directory) return [];
-    const tracks = [...getDirectoryTracks(node.volumeId, node.directory, false).values()];
-    return applySortOrder(tracks, getSortOrder(node));
+  function getTrackIds(root: DirectoryNode): string[] {
+    return flattenTree(root).flatMap((node) => {
+      if (!node.directory) return [];
+      return getSortOrder(node) === 'trackOrder'
+        ? getPackedTrackIds(node.volumeId, node.directory)
+        : getListing(node).tracks.map((track) => track.id);
+    });
   }
 
-  function getTrackIds(root: DirectoryNode): string[] {
-    return flattenTree(root).flatMap((node) =>
-      node.directory && getSortOrder(node) === 'trackOrder'
-        ? getPackedTrackIds(node.volumeId, node.directory)
-        : getSortedTracks(node).map((track) => track.id),
-    );
+  function getListing(node: DirectoryNode): DirectoryListing {
+    const listing = listings.getValue(node) ?? createListing(node);
+    listings.setValue(node, listing);
+    return listing;
   }
 
   function createListing(node: DirectoryNode): DirectoryListing {
@@ -79,7 +77,8 @@ export function createLibraryCatalog(source: CatalogSource): TreeCatalog {
     for (let ancestor = node.parent; ancestor; ancestor = ancestor.parent) {
       breadcrumbs.unshift(summarizeDirectory(ancestor));
     }
-    const tracks = getSortedTracks(node);
+    const ownTracks = node.directory ? getDirectoryTracks(node.volumeId, node.directory) : [];
+    const tracks = applySortOrder(ownTracks, getSortOrder(node));
     return {
       ...summarizeDirectory(node),
       breadcrumbs,
@@ -93,12 +92,16 @@ export function createLibraryCatalog(source: CatalogSource): TreeCatalog {
 
   return {
     rootNodes,
-    getTrack: (trackId) =>
-      source.externalTracks.get(trackId) ?? tracksById.get(trackId) ?? lookUpTrack(trackId),
+    getTrack: (trackId) => source.externalTracks.get(trackId) ?? getStoredTrack(trackId),
+    getPlayableDurationMs(trackId) {
+      const { volumeId, relativePath } = parseLibraryId(trackId);
+      const volume = availableVolumesById.get(volumeId);
+      if (!volume) return source.externalTracks.get(trackId)?.durationMs ?? null;
+      return findFileByPath(volume.directories, relativePath)?.durationMs ?? null;
+    },
     getDirectoryListing(directoryId) {
       const node = findNode(directoryId);
-      if (node && !listings.has(node)) listings.set(node, createListing(node));
-      return node && listings.get(node);
+      return node && getListing(node);
     },
     getTopDirectories() {
       topDirectories ??= rootNodes.flatMap(selectTopDirectories).map(summarizeDirectory);

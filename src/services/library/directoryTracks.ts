@@ -1,14 +1,17 @@
 import { removeExtension } from './fileNames';
 import { getBaseName, getParentPath, joinPath, parseLibraryId } from './libraryIds';
 import type { PackedDirectory, StoredVolume } from './libraryRecord';
-import { type AudioFile, findDirectory, getFileNames, unpackDirectory } from './packedDirectory';
+import {
+  type AudioFile,
+  findDirectory,
+  findFile,
+  getFileNames,
+  unpackDirectory,
+  type UnpackedFile,
+} from './packedDirectory';
 import type { Track } from './Track';
 
 type TrackLocation = Pick<Track, 'volumeId' | 'directoryPath' | 'isMissing'>;
-
-// Keyed by the packed directory, so that a track keeps its identity from one catalog to the next.
-const availableTracks = new WeakMap<PackedDirectory, Map<string, Track>>();
-const missingTracks = new WeakMap<PackedDirectory, Map<string, Track>>();
 
 export function createTrack(id: string, location: TrackLocation, file: AudioFile): Track {
   return {
@@ -28,34 +31,13 @@ export function createTrack(id: string, location: TrackLocation, file: AudioFile
   };
 }
 
-/** A missing track of which only the id is known. */
-export function createUnknownTrack(trackId: string): Track {
-  const { volumeId, relativePath } = parseLibraryId(trackId);
-  return createTrack(
-    trackId,
-    { volumeId, directoryPath: getParentPath(relativePath), isMissing: true },
-    { fileName: getBaseName(trackId), sizeBytes: 0, lastModifiedMs: 0 },
-  );
-}
-
-/** Returns the tracks by file name, in track order. Unpacks `directory` on first use. */
-export function getDirectoryTracks(
-  volumeId: string,
-  directory: PackedDirectory,
-  isMissing: boolean,
-): ReadonlyMap<string, Track> {
-  const cache = isMissing ? missingTracks : availableTracks;
-  const cachedTracks = cache.get(directory);
-  if (cachedTracks) return cachedTracks;
-
+/** Returns the tracks of an available directory in track order. */
+export function getDirectoryTracks(volumeId: string, directory: PackedDirectory): Track[] {
   const idPrefix = `${joinPath(volumeId, directory.path)}/`;
-  const location = { volumeId, directoryPath: directory.path, isMissing };
-  const tracks = new Map<string, Track>();
-  for (const file of unpackDirectory(directory)) {
-    tracks.set(file.fileName, createTrack(idPrefix + file.fileName, location, file));
-  }
-  cache.set(directory, tracks);
-  return tracks;
+  const location = { volumeId, directoryPath: directory.path, isMissing: false };
+  return unpackDirectory(directory).map((file) =>
+    createTrack(idPrefix + file.fileName, location, file),
+  );
 }
 
 /** Returns the ids in track order without unpacking `directory`. */
@@ -64,17 +46,28 @@ export function getPackedTrackIds(volumeId: string, directory: PackedDirectory):
   return getFileNames(directory).map((fileName) => idPrefix + fileName);
 }
 
-export function findStoredTrack(
-  volume: StoredVolume,
+export function findFileByPath(
+  directories: readonly PackedDirectory[],
   relativePath: string,
-  isVolumeAvailable: boolean,
-): Track | undefined {
-  const directoryPath = getParentPath(relativePath);
-  const fileName = getBaseName(relativePath);
-  const directory = findDirectory(volume.directories, directoryPath);
-  const track =
-    directory && getDirectoryTracks(volume.id, directory, !isVolumeAvailable).get(fileName);
-  if (track) return track;
-  const missingDirectory = findDirectory(volume.missingDirectories, directoryPath);
-  return missingDirectory && getDirectoryTracks(volume.id, missingDirectory, true).get(fileName);
+): UnpackedFile | undefined {
+  const directory = findDirectory(directories, getParentPath(relativePath));
+  return directory && findFile(directory, getBaseName(relativePath));
+}
+
+/** Serves every id; without a stored file, the result is a missing track titled by its file name. */
+export function readTrack(
+  trackId: string,
+  storedVolumes: readonly StoredVolume[],
+  availableVolumes: readonly StoredVolume[],
+): Track {
+  const { volumeId, relativePath } = parseLibraryId(trackId);
+  const volume = storedVolumes.find(({ id }) => id === volumeId);
+  const presentFile = volume && findFileByPath(volume.directories, relativePath);
+  const file = presentFile ?? (volume && findFileByPath(volume.missingDirectories, relativePath));
+  const isMissing = !presentFile || !availableVolumes.includes(volume);
+  return createTrack(
+    trackId,
+    { volumeId, directoryPath: getParentPath(relativePath), isMissing },
+    file ?? { fileName: getBaseName(trackId), sizeBytes: 0, lastModifiedMs: 0 },
+  );
 }

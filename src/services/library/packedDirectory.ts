@@ -14,6 +14,7 @@ export interface AudioFile extends AudioTags {
 export type UnpackedFile = AudioFile & { title: string; durationMs: number };
 
 const MAX_TAG_LENGTH = 500;
+export const MIN_INDEXED_TRACK_COUNT = 50;
 const CONTROL_CHARACTER_PATTERN = /[\u0000-\u001f]+/g;
 
 /** Removes the separators of the packed form, along with the padding that tag editors leave. */
@@ -80,25 +81,64 @@ export function getFileNames(directory: PackedDirectory): string[] {
   return directory.fileNames.split('/');
 }
 
-/** Returns the files in track order. A damaged row gives a file without tags. */
+/** A damaged `row` gives a file without tags. */
+function unpackFile(fileName: string, row: string, names: readonly string[]): UnpackedFile {
+  const fields = row.split('\t');
+  return {
+    fileName,
+    title: fields[0] || removeExtension(fileName),
+    artist: fields[1] ? names[Number(fields[1])] : undefined,
+    album: fields[2] ? names[Number(fields[2])] : undefined,
+    hasUnreadTags: !fields[3],
+    durationMs: Number(fields[3]) || 0,
+    discNo: Number(fields[4]) || undefined,
+    trackNo: Number(fields[5]) || undefined,
+    sizeBytes: Number(fields[6]) || 0,
+    lastModifiedMs: (Number(fields[7]) || 0) * 1000,
+  };
+}
+
+/** Returns the files in track order. */
 export function unpackDirectory(directory: PackedDirectory): UnpackedFile[] {
   const names = directory.names.split('\t');
   const rows = directory.rows.split('\n');
-  return getFileNames(directory).map((fileName, index) => {
-    const fields = rows[index]?.split('\t') ?? [];
-    return {
-      fileName,
-      title: fields[0] || removeExtension(fileName),
-      artist: fields[1] ? names[Number(fields[1])] : undefined,
-      album: fields[2] ? names[Number(fields[2])] : undefined,
-      hasUnreadTags: !fields[3],
-      durationMs: Number(fields[3]) || 0,
-      discNo: Number(fields[4]) || undefined,
-      trackNo: Number(fields[5]) || undefined,
-      sizeBytes: Number(fields[6]) || 0,
-      lastModifiedMs: (Number(fields[7]) || 0) * 1000,
+  return getFileNames(directory).map((fileName, index) =>
+    unpackFile(fileName, rows[index] ?? '', names),
+  );
+}
+
+interface DirectoryIndex {
+  rowsByFileName: Map<string, string>;
+  names: string[];
+}
+
+const directoryIndexes = new WeakMap<PackedDirectory, DirectoryIndex>();
+
+function getDirectoryIndex(directory: PackedDirectory): DirectoryIndex {
+  let index = directoryIndexes.get(directory);
+  if (!index) {
+    const rows = directory.rows.split('\n');
+    const fileNames = getFileNames(directory);
+    index = {
+      rowsByFileName: new Map(fileNames.map((name, rowIndex) => [name, rows[rowIndex] ?? ''])),
+      names: directory.names.split('\t'),
     };
-  });
+    directoryIndexes.set(directory, index);
+  }
+  return index;
+}
+
+/** Unpacks one file. A small directory is split again on each call, which retains no memory. */
+export function findFile(directory: PackedDirectory, fileName: string): UnpackedFile | undefined {
+  if (directory.trackCount >= MIN_INDEXED_TRACK_COUNT) {
+    const { rowsByFileName, names } = getDirectoryIndex(directory);
+    const row = rowsByFileName.get(fileName);
+    return row === undefined ? undefined : unpackFile(fileName, row, names);
+  }
+  const rowIndex = getFileNames(directory).indexOf(fileName);
+  if (rowIndex < 0) return undefined;
+  const row = directory.rows.split('\n')[rowIndex] ?? '';
+  return unpackFile(fileName, row, directory.names.split('\t'));
 }
 
 /** Returns `previous` when it equals `directory`, so that unchanged tracks keep their identity. */

@@ -5,7 +5,7 @@ import { createUniqueName } from '../../lib/validateName';
 import type { FileStore } from '../../platform/FileStore';
 import type { Scheduler } from '../../platform/Scheduler';
 import { removeExtension } from '../library/fileNames';
-import { getBaseName, getParentPath, parseLibraryId } from '../library/libraryIds';
+import { getAbsolutePath, getBaseName, getParentPath } from '../library/libraryIds';
 import type { LibraryService } from '../library/LibraryService';
 import type { NoticeService } from '../notices/createNoticeService';
 import { createPathMatcher, type PathMatcher } from './createPathMatcher';
@@ -61,12 +61,6 @@ interface Dependencies {
   repository: PlaylistRepository;
   scheduler: Scheduler;
   insertPlaylist(name: string, trackIds: readonly string[]): PlaylistResult;
-}
-
-/** The path under which other Android players see the file. */
-function getAbsolutePath(trackId: string): string {
-  const { volumeId, relativePath } = parseLibraryId(trackId);
-  return `/storage/${volumeId === 'internal' ? 'emulated/0' : volumeId}/${relativePath}`;
 }
 
 export function createM3uCommands(dependencies: Dependencies): M3uCommands {

@@ -153,7 +153,11 @@ export function createPlaylistService(dependencies: Dependencies): PlaylistServi
 
     async removeMissingItems(playlistId) {
       await waitUntilRestored();
-      removeMatchingItems(playlistId, (item) => library.getTrack(item.trackId).isMissing);
+      const { catalog } = library.store.getState();
+      removeMatchingItems(
+        playlistId,
+        (item) => catalog.getPlayableDurationMs(item.trackId) === null,
+      );
     },
   };
 }

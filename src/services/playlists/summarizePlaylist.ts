@@ -11,15 +11,24 @@ export interface PlaylistSummary {
 const MOSAIC_TILE_COUNT = 4;
 const MAX_EXAMINED_ITEM_COUNT = 200;
 
+/** Each edit repeats the summary, so the lookups are kept for as long as their catalog. */
+const durationCaches = new WeakMap<LibraryCatalog, Map<string, number | null>>();
+
 export function summarizePlaylist(
   items: readonly PlaylistItem[],
   catalog: LibraryCatalog,
 ): PlaylistSummary {
+  const durationsMs = durationCaches.get(catalog) ?? new Map<string, number | null>();
+  durationCaches.set(catalog, durationsMs);
   const summary = { missingCount: 0, durationMs: 0 };
   for (const { trackId } of items) {
-    const track = catalog.getTrack(trackId);
-    if (track.isMissing) summary.missingCount += 1;
-    else summary.durationMs += track.durationMs;
+    let durationMs = durationsMs.get(trackId);
+    if (durationMs === undefined) {
+      durationMs = catalog.getPlayableDurationMs(trackId);
+      durationsMs.set(trackId, durationMs);
+    }
+    if (durationMs === null) summary.missingCount += 1;
+    else summary.durationMs += durationMs;
   }
   return summary;
 }
