@@ -3,25 +3,35 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { createTimer } from '../createTimer';
 import type { PlaybackContext } from '../PlaybackDependencies';
 import { getCurrentItem, replaceItems } from '../queue/editQueue';
-import { EMPTY_QUEUE } from '../queue/Queue';
+import type { Queue } from '../queue/Queue';
+import { selectIsPlayIntended } from '../session/SessionState';
+import { createMusicQueueRepository, MAX_ADDED_TRACK_COUNT } from './createMusicQueueRepository';
 import {
-  musicQueueRecordSchema,
   type PositionRecord,
   positionRecordSchema,
   stationQueueRecordSchema,
 } from './playbackRecords';
-import {
-  decodeMusicQueue,
-  decodeStationQueue,
-  encodeMusicQueue,
-  encodeStationQueue,
-} from './queueEncoding';
+import { decodeStationQueue, encodeStationQueue } from './queueEncoding';
 
 /** The most playback time that a killed process can lose. */
 const CHECKPOINT_INTERVAL_MS = 5000;
+/** The longest that the write of a long queue waits for audio to start. */
+const MAX_SAVE_DELAY_MS = 1000;
+
+const INITIAL_POSITION: PositionRecord = {
+  queueItemId: null,
+  positionMs: 0,
+  stationItemId: null,
+  repeatMode: 'off',
+};
 
 export interface PlaybackPersistence {
   restoreSession(): Promise<void>;
+}
+
+/** Such a queue cannot be restored, so the queue that it replaced stays stored. */
+function isExternalFileQueue({ source, isEdited }: Queue): boolean {
+  return source?.kind === 'external' && !isEdited;
 }
 
 /** Stores the items only when they change, so that next, previous and seek write one small record. */
@@ -30,68 +40,84 @@ export function createPlaybackPersistence(
   onCheckpoint: () => void,
 ): PlaybackPersistence {
   const checkpointTimer = createTimer(scheduler);
-  let savedState = session.getState();
-  let savedPosition: PositionRecord | undefined;
+  const delayedSaveTimer = createTimer(scheduler);
+  const musicRepository = createMusicQueueRepository(storage);
+  let savedStationQueue: Queue | null = null;
+  let savedPosition = INITIAL_POSITION;
 
-  const musicQueueRecord = storage.defineRecord({
-    name: 'musicQueue',
-    formatVersion: 1,
-    schema: musicQueueRecordSchema,
-    getData: () => encodeMusicQueue(session.getState().musicQueue),
-  });
   const stationQueueRecord = storage.defineRecord({
     name: 'stationQueue',
     formatVersion: 1,
     schema: stationQueueRecordSchema,
-    getData: () => encodeStationQueue(session.getState().stationQueue),
+    getData: () => encodeStationQueue(savedStationQueue),
   });
   const positionRecord = storage.defineRecord({
     name: 'playbackPosition',
     formatVersion: 1,
     schema: positionRecordSchema,
-    getData: getPosition,
+    getData: () => savedPosition,
   });
 
   function getPosition(): PositionRecord {
     const { musicQueue, stationQueue, keptPositionMs, repeatMode } = session.getState();
+    const stationItemId = (stationQueue && getCurrentItem(stationQueue)?.id) ?? null;
+    if (isExternalFileQueue(musicQueue)) return { ...savedPosition, stationItemId, repeatMode };
     return {
       queueItemId: getCurrentItem(musicQueue)?.id ?? null,
       positionMs: stationQueue ? keptPositionMs : session.getPositionMs(),
-      stationItemId: (stationQueue && getCurrentItem(stationQueue)?.id) ?? null,
+      stationItemId,
       repeatMode,
     };
   }
 
+  function hasUnsavedMusicQueue(): boolean {
+    const { musicQueue } = session.getState();
+    const { items, unshuffledItems } = musicRepository.getQueue();
+    if (isExternalFileQueue(musicQueue)) return false;
+    return musicQueue.items !== items || musicQueue.unshuffledItems !== unshuffledItems;
+  }
+
   function saveChanges(): void {
-    const state = session.getState();
-    const { items, unshuffledItems } = savedState.musicQueue;
-    if (state.musicQueue.items !== items || state.musicQueue.unshuffledItems !== unshuffledItems) {
-      void musicQueueRecord.saveData();
-    }
-    if (state.stationQueue?.items !== savedState.stationQueue?.items) {
+    const { musicQueue, stationQueue } = session.getState();
+    delayedSaveTimer.cancel();
+    if (hasUnsavedMusicQueue()) musicRepository.saveQueue(musicQueue);
+    if (stationQueue?.items !== savedStationQueue?.items) {
+      savedStationQueue = stationQueue;
       void stationQueueRecord.saveData();
     }
-    savedState = state;
-
     const position = getPosition();
     // The stored position belongs to the stored queue, and is kept while that is unreadable.
-    if (!shallow(position, savedPosition) && musicQueueRecord.isWritable()) {
+    if (!shallow(position, savedPosition) && musicRepository.isWritable()) {
+      savedPosition = position;
       void positionRecord.saveData();
     }
-    savedPosition = position;
+  }
 
-    if (!state.isAudible || state.stationQueue) checkpointTimer.cancel();
+  /** Encoding a long queue blocks JavaScript, which would delay the calls that start its audio. */
+  function shouldDelaySave(): boolean {
+    const state = session.getState();
+    const isLoading = selectIsPlayIntended(state) && !state.isAudible;
+    const isLong = state.musicQueue.items.length > MAX_ADDED_TRACK_COUNT;
+    return isLoading && isLong && hasUnsavedMusicQueue();
+  }
+
+  function handleChange(): void {
+    if (!shouldDelaySave()) saveChanges();
+    else if (!delayedSaveTimer.isRunning()) delayedSaveTimer.start(MAX_SAVE_DELAY_MS, saveChanges);
+
+    const { isAudible, stationQueue } = session.getState();
+    if (!isAudible || stationQueue) checkpointTimer.cancel();
     else if (!checkpointTimer.isRunning()) {
       checkpointTimer.start(CHECKPOINT_INTERVAL_MS, () => {
         onCheckpoint();
-        saveChanges();
+        handleChange();
       });
     }
   }
 
   library.addTrackReferenceSource(() => {
-    if (!musicQueueRecord.isWritable()) return null;
-    const { items } = session.getState().musicQueue;
+    if (!musicRepository.isWritable()) return null;
+    const { items } = musicRepository.getQueue();
     return items.filter((item) => item.kind === 'track').map(({ trackId }) => trackId);
   });
 
@@ -104,33 +130,26 @@ export function createPlaybackPersistence(
   });
 
   async function restoreSession(): Promise<void> {
-    const musicData = await musicQueueRecord.readData();
-    const stationData = await stationQueueRecord.readData();
-    const position = await positionRecord.readData();
-    const queueItemId = position?.queueItemId ?? undefined;
-    const musicQueue = musicData ? decodeMusicQueue(musicData, queueItemId) : EMPTY_QUEUE;
-    const stationQueue = decodeStationQueue(
-      stationData ?? null,
-      position?.stationItemId ?? undefined,
-    );
-    const isPositionValid = position && getCurrentItem(musicQueue)?.id === position.queueItemId;
-    const positionMs = isPositionValid ? position.positionMs : 0;
+    const position = (await positionRecord.readData()) ?? INITIAL_POSITION;
+    const stationData = (await stationQueueRecord.readData()) ?? null;
+    const { queue, maxItemId } = await musicRepository.readQueue(position.queueItemId ?? undefined);
+    const positionMs = getCurrentItem(queue)?.id === position.queueItemId ? position.positionMs : 0;
+    savedStationQueue = decodeStationQueue(stationData, position.stationItemId ?? undefined);
 
-    for (const item of musicQueue.items) session.reserveItemId(item.id);
-    for (const item of stationQueue?.items ?? []) session.reserveItemId(item.id);
+    session.reserveItemId(maxItemId);
+    for (const item of savedStationQueue?.items ?? []) session.reserveItemId(item.id);
     session.loadItem(
       {
-        musicQueue,
-        stationQueue,
+        musicQueue: queue,
+        stationQueue: savedStationQueue,
         keptPositionMs: positionMs,
-        repeatMode: position?.repeatMode ?? 'off',
+        repeatMode: position.repeatMode,
         isRestoredSelection: true,
       },
       positionMs,
     );
-    savedState = session.getState();
     savedPosition = getPosition();
-    session.addListener(saveChanges);
+    session.addListener(handleChange);
   }
 
   return { restoreSession };

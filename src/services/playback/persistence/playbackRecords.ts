@@ -15,26 +15,37 @@ const sourceSchema = z
   .object({ kind: z.enum(QUEUE_SOURCE_KINDS), name: z.string().optional() })
   .nullable();
 
-/** `itemIds`, `directoryIndexes` and `fileNames` hold one value an item, in unshuffled order. */
-export const musicQueueRecordSchema = z
+/** `itemIds`, `directoryIndexes` and `fileNames` hold one value a track. */
+export const trackTableSchema = z
   .object({
     directoryIds: stringsSchema,
     itemIds: integersSchema,
     directoryIndexes: integersSchema,
     fileNames: stringsSchema,
-    /** The item ids in play order; null while shuffle is off. */
+  })
+  .refine(
+    ({ directoryIds, itemIds, directoryIndexes, fileNames }) =>
+      directoryIndexes.length === itemIds.length &&
+      fileNames.length === itemIds.length &&
+      directoryIndexes.every((index) => index >= 0 && index < directoryIds.length),
+  );
+
+export const musicQueueRecordSchema = z
+  .object({
+    /** In unshuffled order. */
+    itemIds: integersSchema,
+    /** The same ids in play order; null while shuffle is off. */
     shuffledItemIds: integersSchema.nullable(),
+    /** The tracks that the `queueTracks` record lacks. */
+    addedTracks: trackTableSchema,
     source: sourceSchema,
     isEdited: z.boolean(),
   })
-  .refine(({ directoryIds, itemIds, directoryIndexes, fileNames, shuffledItemIds }) => {
+  .refine(({ itemIds, shuffledItemIds }) => {
     const unusedIds = new Set(itemIds);
-    const columns = [itemIds, directoryIndexes, fileNames, shuffledItemIds ?? itemIds];
-    return (
-      columns.every((column) => column.length === unusedIds.size) &&
-      directoryIndexes.every((index) => index in directoryIds) &&
-      (shuffledItemIds ?? []).every((itemId) => unusedIds.delete(itemId))
-    );
+    if (unusedIds.size !== itemIds.length) return false;
+    if (!shuffledItemIds) return true;
+    return shuffledItemIds.every((itemId) => unusedIds.delete(itemId)) && unusedIds.size === 0;
   });
 
 export const stationQueueRecordSchema = z
@@ -52,6 +63,7 @@ export const positionRecordSchema = z.object({
   repeatMode: z.enum(['off', 'all', 'one']),
 });
 
+export type TrackTable = z.infer<typeof trackTableSchema>;
 export type MusicQueueRecord = z.infer<typeof musicQueueRecordSchema>;
 export type StationQueueRecord = z.infer<typeof stationQueueRecordSchema>;
 export type PositionRecord = z.infer<typeof positionRecordSchema>;

@@ -1,60 +1,74 @@
-import { getBaseName, getParentPath, isExternalTrackId, joinPath } from '../../library/libraryIds';
+import { getBaseName, getParentPath, isExternalTrackId } from '../../library/libraryIds';
 import { findItemIndex } from '../queue/editQueue';
 import type { Queue, QueueItem } from '../queue/Queue';
-import type { MusicQueueRecord, StationQueueRecord } from './playbackRecords';
+import type { MusicQueueRecord, StationQueueRecord, TrackTable } from './playbackRecords';
 
-type TrackItem = Extract<QueueItem, { kind: 'track' }>;
-
-/** The grant for a file that another app opened ends with the process. */
-function isStorableTrack(item: QueueItem): item is TrackItem {
-  return item.kind === 'track' && !isExternalTrackId(item.trackId);
-}
+export type ItemsById = ReadonlyMap<number, QueueItem>;
 
 /** Falls back to the first item when `itemId` was not stored. */
 function findCurrentIndex(items: readonly QueueItem[], itemId: number | undefined): number {
   return items.length > 0 ? Math.max(findItemIndex(items, itemId), 0) : -1;
 }
 
-export function encodeMusicQueue(queue: Queue): MusicQueueRecord {
-  const items = (queue.unshuffledItems ?? queue.items).filter(isStorableTrack);
+/** Omits files that another app opened, since their grants end with the process. */
+export function encodeTrackTable(items: Iterable<QueueItem>): TrackTable {
+  const table: TrackTable = { directoryIds: [], itemIds: [], directoryIndexes: [], fileNames: [] };
   const indexesByDirectoryId = new Map<string, number>();
-  const directoryIndexes = items.map(({ trackId }) => {
-    const directoryId = getParentPath(trackId);
-    const index = indexesByDirectoryId.get(directoryId) ?? indexesByDirectoryId.size;
-    indexesByDirectoryId.set(directoryId, index);
-    return index;
+  for (const item of items) {
+    if (item.kind !== 'track' || isExternalTrackId(item.trackId)) continue;
+    const directoryId = getParentPath(item.trackId);
+    let directoryIndex = indexesByDirectoryId.get(directoryId);
+    if (directoryIndex === undefined) {
+      directoryIndex = table.directoryIds.push(directoryId) - 1;
+      indexesByDirectoryId.set(directoryId, directoryIndex);
+    }
+    table.itemIds.push(item.id);
+    table.directoryIndexes.push(directoryIndex);
+    table.fileNames.push(getBaseName(item.trackId));
+  }
+  return table;
+}
+
+/** `table` must have passed its schema, which checks that the columns agree. */
+export function decodeTrackTable(table: TrackTable): ItemsById {
+  const { directoryIds, itemIds, directoryIndexes, fileNames } = table;
+  const idPrefixes = directoryIds.map((directoryId) => `${directoryId}/`);
+  const itemsById = new Map<number, QueueItem>();
+  itemIds.forEach((id, index) => {
+    const trackId = idPrefixes[directoryIndexes[index]!]! + fileNames[index]!;
+    itemsById.set(id, { id, kind: 'track', trackId });
   });
+  return itemsById;
+}
+
+export function encodeMusicQueue(queue: Queue, addedItems: readonly QueueItem[]): MusicQueueRecord {
   return {
-    directoryIds: [...indexesByDirectoryId.keys()],
-    itemIds: items.map(({ id }) => id),
-    directoryIndexes,
-    fileNames: items.map(({ trackId }) => getBaseName(trackId)),
-    shuffledItemIds:
-      queue.unshuffledItems && queue.items.filter(isStorableTrack).map(({ id }) => id),
-    source: items.length > 0 && queue.source?.kind !== 'external' ? queue.source : null,
+    itemIds: (queue.unshuffledItems ?? queue.items).map(({ id }) => id),
+    shuffledItemIds: queue.unshuffledItems && queue.items.map(({ id }) => id),
+    addedTracks: encodeTrackTable(addedItems),
+    source: queue.source?.kind === 'external' ? null : queue.source,
     isEdited: queue.isEdited,
   };
 }
 
-function orderItems(items: readonly QueueItem[], itemIds: readonly number[]): QueueItem[] {
-  const itemsById = new Map(items.map((item) => [item.id, item]));
-  return itemIds.map((itemId) => itemsById.get(itemId)!);
-}
-
-/** `record` must have passed its schema, which checks that the columns and ids agree. */
-export function decodeMusicQueue(record: MusicQueueRecord, currentItemId?: number): Queue {
-  const { directoryIds, directoryIndexes, fileNames, shuffledItemIds, source, isEdited } = record;
-  const unshuffledItems = record.itemIds.map((id, index): QueueItem => {
-    const trackId = joinPath(directoryIds[directoryIndexes[index]!]!, fileNames[index]!);
-    return { id, kind: 'track', trackId };
-  });
-  const items = shuffledItemIds ? orderItems(unshuffledItems, shuffledItemIds) : unshuffledItems;
+/** Drops the ids that have a track neither in `record` nor in `tableItems`. */
+export function decodeMusicQueue(
+  record: MusicQueueRecord,
+  tableItems: ItemsById,
+  currentItemId?: number,
+): Queue {
+  const addedItems = decodeTrackTable(record.addedTracks);
+  const findItems = (itemIds: readonly number[]): QueueItem[] =>
+    itemIds
+      .map((itemId) => addedItems.get(itemId) ?? tableItems.get(itemId))
+      .filter((item) => item !== undefined);
+  const items = findItems(record.shuffledItemIds ?? record.itemIds);
   return {
     items,
-    unshuffledItems: shuffledItemIds && unshuffledItems,
+    unshuffledItems: record.shuffledItemIds && findItems(record.itemIds),
     currentIndex: findCurrentIndex(items, currentItemId),
-    source,
-    isEdited,
+    source: items.length > 0 ? record.source : null,
+    isEdited: items.length > 0 && record.isEdited,
   };
 }
 

@@ -6,6 +6,7 @@ import { createServices } from '../../createServices';
 
 export const TRACK_DURATION_MS = 60_000;
 export const SOURCE = { kind: 'directory', name: 'Music' } as const;
+export const EXTERNAL_URI = 'content://com.example.files/voice.mp3';
 
 /** Returns the id of the track that has `title`, such as `A`, or `usb-A` on the USB volume. */
 export function getTrackId(title: string) {
@@ -83,6 +84,19 @@ export function createPlaybackFixture(mediaLibrary, storedValues = new Map<strin
     async playStationNames(names: readonly string[], startIndex = 0) {
       playback.playStations(names.map(createStation), startIndex, { kind: 'radio' });
       await settle();
+    },
+    async playExternalFile() {
+      mediaLibrary.addExternalFile(EXTERNAL_URI, { fileName: 'voice.mp3', sizeBytes: 1 });
+      await playback.playExternalFile(EXTERNAL_URI);
+      await settle();
+    },
+    /** Returns an array that receives the keys of each later write. */
+    recordWrittenKeys() {
+      const writes = [];
+      platform.keyValueStore.setWriteListener((entries) =>
+        writes.push(entries.map(([key]) => key)),
+      );
+      return writes;
     },
     async setUndecodable(...titles: string[]) {
       for (const title of titles) {
