@@ -35,6 +35,7 @@ export interface FakeAudioPlayer extends AudioPlayer {
   /** Before `initialize`, the last press is held and delivered afterwards, as on a cold start. */
   pressRemoteButton(command: RemoteCommand): void;
   seekRemotely(positionMs: number): void;
+  /** A stop, an error or a permanent loss abandons audio focus, after which no `gain` arrives. */
   changeFocus(change: AudioFocusChange): void;
   setDucked(isDucked: boolean): void;
   unplugHeadset(): void;
@@ -45,6 +46,8 @@ export interface FakeAudioPlayer extends AudioPlayer {
   setUriFault(uri: string, fault: UriFault | null): void;
   /** Drops or stalls the active stream or file. */
   interruptActiveItem(fault: UriFault): void;
+  /** Makes each later load and seek buffer for `bufferingMs`. The default is 0. */
+  setBufferingMs(bufferingMs: number): void;
   /** Delivers each later `statusChanged` event after `delayMs`, `repeatCount` times. */
   setStatusEventFault(fault: { delayMs: number; repeatCount: number }): void;
   /** Makes the next `callCount` native calls reject. */

@@ -42,6 +42,8 @@ export function createFakeAudioPlayer({ scheduler, getDurationMs }: Options): Fa
   let heldCommand: RemoteCommand | undefined;
   let gain = 1;
   let audioSessionId = 1;
+  let bufferingMs = 0;
+  let isFocusRequested = false;
   let isDucked = false;
   let isInitialized = false;
   let isWakeLockHeld = false;
@@ -51,7 +53,11 @@ export function createFakeAudioPlayer({ scheduler, getDurationMs }: Options): Fa
     scheduler,
     getDurationMs: (uri) => getDurationMs?.(uri) || DEFAULT_DURATION_MS,
     getFault: (uri) => uriFaults.get(uri),
+    getBufferingMs: () => bufferingMs,
     onChange() {
+      const { state } = engine.getStatus();
+      if (state === 'playing') isFocusRequested = true;
+      if (state === 'idle' || state === 'error') isFocusRequested = false;
       outputChanges.emitEvent(getOutput());
       emitStatusEvents();
     },
@@ -137,7 +143,10 @@ export function createFakeAudioPlayer({ scheduler, getDurationMs }: Options): Fa
 
     pressRemoteButton,
     seekRemotely: (positionMs) => events.emitEvent({ type: 'remoteSeek', positionMs }),
-    changeFocus: (change) => events.emitEvent({ type: 'focusChanged', change }),
+    changeFocus(change) {
+      if (change === 'permanentLoss') isFocusRequested = false;
+      if (change !== 'gain' || isFocusRequested) events.emitEvent({ type: 'focusChanged', change });
+    },
     setDucked(value) {
       isDucked = value;
       outputChanges.emitEvent(getOutput());
@@ -152,6 +161,7 @@ export function createFakeAudioPlayer({ scheduler, getDurationMs }: Options): Fa
 
     setUriFault: (uri, fault) => void (fault ? uriFaults.set(uri, fault) : uriFaults.delete(uri)),
     interruptActiveItem: engine.interruptActiveItem,
+    setBufferingMs: (value) => void (bufferingMs = value),
     setStatusEventFault: (fault) => void (statusEventFault = fault),
     failNextCalls: (callCount) => void (pendingFailureCount = callCount),
   };

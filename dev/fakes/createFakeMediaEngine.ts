@@ -27,20 +27,23 @@ interface Dependencies {
   scheduler: Scheduler;
   getDurationMs: (uri: string) => number;
   getFault: (uri: string) => UriFault | undefined;
+  /** How long an item buffers after a load or a seek. A gapless transition does not buffer. */
+  getBufferingMs: () => number;
   onChange: () => void;
 }
 
-type SourceState = 'idle' | 'ready' | 'ended' | UriFault;
+type SourceState = 'idle' | 'buffering' | 'ready' | 'ended' | UriFault;
 
 /** The native queue and clock of the fake player, with ExoPlayer's state transitions. */
 export function createFakeMediaEngine(dependencies: Dependencies): FakeMediaEngine {
-  const { scheduler, getDurationMs, getFault, onChange } = dependencies;
+  const { scheduler, getDurationMs, getFault, getBufferingMs, onChange } = dependencies;
   let items: NativeItem[] = [];
   let activeIndex = 0;
   let sourceState: SourceState = 'idle';
   let playWhenReady = false;
   let anchor = { positionMs: 0, timeMs: 0 };
   let cancelEndTimer: CancelTimer | undefined;
+  let cancelBufferingTimer: CancelTimer | undefined;
 
   const isPlaying = (): boolean => playWhenReady && sourceState === 'ready';
 
@@ -55,7 +58,7 @@ export function createFakeMediaEngine(dependencies: Dependencies): FakeMediaEngi
   }
 
   function getState(): AudioPlayerState {
-    if (sourceState === 'stall') return playWhenReady ? 'buffering' : 'paused';
+    if (sourceState === 'stall') return 'buffering';
     if (sourceState === 'ready') return playWhenReady ? 'playing' : 'paused';
     return sourceState;
   }
@@ -63,6 +66,15 @@ export function createFakeMediaEngine(dependencies: Dependencies): FakeMediaEngi
   function prepareActiveItem(): void {
     const item = items[activeIndex];
     sourceState = item ? (getFault(item.uri) ?? 'ready') : 'idle';
+  }
+
+  function startBuffering(): void {
+    if (getBufferingMs() === 0 || (sourceState !== 'ready' && sourceState !== 'buffering')) return;
+    sourceState = 'buffering';
+    cancelBufferingTimer?.();
+    cancelBufferingTimer = scheduler.startTimer(getBufferingMs(), () => {
+      if (sourceState === 'buffering') applyChange(() => (sourceState = 'ready'));
+    });
   }
 
   function activateIndex(index: number): void {
@@ -103,6 +115,7 @@ export function createFakeMediaEngine(dependencies: Dependencies): FakeMediaEngi
       applyChange(() => {
         items = [...newItems];
         activateIndex(0);
+        startBuffering();
       }),
     appendItem: (item) => applyChange(() => items.push(item)),
     removeItem(index) {
@@ -123,12 +136,15 @@ export function createFakeMediaEngine(dependencies: Dependencies): FakeMediaEngi
     setPlayWhenReady: (value) =>
       applyChange(() => {
         playWhenReady = value;
-        if (value && (sourceState === 'idle' || sourceState === 'error')) prepareActiveItem();
+        if (!value || (sourceState !== 'idle' && sourceState !== 'error')) return;
+        prepareActiveItem();
+        startBuffering();
       }),
     seekTo: (positionMs) =>
       applyChange(() => {
         anchor.positionMs = positionMs;
         if (sourceState === 'ended') sourceState = 'ready';
+        startBuffering();
       }),
     stop: () =>
       applyChange(() => {
@@ -137,7 +153,9 @@ export function createFakeMediaEngine(dependencies: Dependencies): FakeMediaEngi
       }),
     interruptActiveItem: (fault) =>
       applyChange(() => {
-        if (sourceState === 'ready' || sourceState === 'stall') sourceState = fault;
+        if (sourceState !== 'idle' && sourceState !== 'ended' && sourceState !== 'error') {
+          sourceState = fault;
+        }
       }),
   };
 }

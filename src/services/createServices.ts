@@ -29,7 +29,7 @@ import { createVolumeService, type VolumeService } from './volume/createVolumeSe
 import { createWidgetService } from './widget/createWidgetService';
 
 export interface Services {
-  /** Resolves when every service has restored its stored state. */
+  /** Resolves when every service has restored its stored state or failed to. Never rejects. */
   restoration: Promise<void>;
   backup: BackupService;
   board: BoardService;
@@ -80,16 +80,21 @@ export function createServices(platform: PlatformAdapters): Services {
       : playback.removeStation(event.stationId),
   );
 
+  async function restoreService(service: { restoreState(): Promise<void> }): Promise<void> {
+    try {
+      await service.restoreState();
+    } catch {
+      notices.showNotice({ messageKey: 'storage.readFailed', isError: true });
+    }
+  }
+
+  /** What a media key needs comes first, since it can start the process. */
   async function restoreServices(): Promise<void> {
-    await settings.restoreState();
-    await library.restoreState();
-    await playlists.restoreState();
-    await radio.restoreState();
-    await playback.restoreState();
-    await sleepTimer.restoreState();
-    await effects.restoreState();
-    await board.restoreState();
+    for (const service of [settings, library, playback]) await restoreService(service);
     widget.startUpdates();
+    for (const service of [sleepTimer, effects, playlists, radio, board]) {
+      await restoreService(service);
+    }
     library.enableScanning();
   }
 

@@ -1,11 +1,12 @@
 import { FAKE_PAIRED_DEVICES } from '../../dev/fakes/createFakeBluetoothSerial';
 import {
   createStation,
+  EXTERNAL_URI,
   getTrackId,
   SOURCE,
   TRACK_DURATION_MS,
 } from '../../src/services/playback/testing/startPlayback';
-import { EXTERNAL_URI, getPlaylist, restartProcess, STATION_NAMES, TITLES } from './playbackWorld';
+import { getPlaylist, restartProcess, STATION_NAMES, TITLES } from './playbackWorld';
 
 const pickValue = (values, seed) => values[seed % values.length];
 const pickTrackId = (seed) => getTrackId(pickValue(TITLES, seed));
@@ -14,7 +15,7 @@ const pickItemId = (app, seed) => pickValue(app.getState().items, seed)?.id ?? -
 const pickStation = (seed) => createStation(pickValue(STATION_NAMES, seed));
 const pickFault = (seed) => pickValue(['error', 'stall', null, null], seed >> 4);
 
-/** Sends a transport command from the screen, a media key (as the widget does) or the board. */
+/** Sends a transport command from the screen or keyboard, a media key (as the widget does) or the board. */
 function sendCommand({ playback, player, platform }, seed, [method, remoteCommand, boardLine]) {
   const canUseBoard = boardLine && platform.bluetoothSerial.getConnectedAddress();
   if (seed % 3 === 0) playback[method]();
@@ -63,6 +64,9 @@ const USER_ACTIONS = {
   previous: skipItem(['skipToPrevious', 'previous', 'CMD:PREV']),
   seek: ({ app }, seed) => app.player.seekRemotely(seed * 7),
   seekNearEnd: ({ app }, seed) => app.playback.seekTo(TRACK_DURATION_MS - (seed % 2000)),
+  seekFromKeyboard: ({ app }, seed) => app.playback.seekBy(seed % 2 === 0 ? 5000 : -5000),
+  stepVolumeFromKeyboard: ({ app }, seed) => app.volume.stepVolume(seed % 2 === 0 ? 1 : -1),
+  shuffleFromKeyboard: editQueue(({ app }) => app.playback.toggleShuffle()),
   cycleRepeat: ({ app }) => app.playback.cycleRepeatMode(),
   playItem: askToPlay(({ app }, seed) => app.playback.playItem(pickItemId(app, seed))),
   playTracks: askToPlay(

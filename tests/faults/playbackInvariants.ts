@@ -1,5 +1,6 @@
+import { EXTERNAL_URI } from '../../src/services/playback/testing/startPlayback';
 import { getTrackIds } from '../../src/services/playlists/Playlist';
-import { EXTERNAL_URI, getPlaylist } from './playbackWorld';
+import { getPlaylist } from './playbackWorld';
 
 function expectNoUnaskedPlayback({ app, model }) {
   if (!model.mayPlay) expect(app.getState().isPlayIntended).toBe(false);

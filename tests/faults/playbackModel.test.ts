@@ -24,6 +24,7 @@ const steps = fc.record({
   commands: fc.array(commands, { minLength: 1, maxLength: 4 }),
   eventDelayMs: fc.constantFrom(0, 0, 30, MAX_EVENT_DELAY_MS),
   eventRepeatCount: fc.integer({ min: 1, max: MAX_EVENT_REPEAT_COUNT }),
+  bufferingMs: fc.constantFrom(0, 0, 80, 3000),
   waitMs: fc.constantFrom(0, 100, 700, 2500, 11_000, 61_000),
   shouldAwaitLoading: fc.boolean(),
 });
@@ -34,6 +35,7 @@ async function runStep(world, step) {
       delayMs: step.eventDelayMs,
       repeatCount: step.eventRepeatCount,
     });
+    world.app.player.setBufferingMs(step.bufferingMs);
     await ACTIONS[name](world, seed);
     for (let count = 0; count < microtaskCount; count += 1) await Promise.resolve();
   }

@@ -1,10 +1,13 @@
 import { FAKE_PAIRED_DEVICES } from '../../dev/fakes/createFakeBluetoothSerial';
-import { getTrackId, startPlayback } from '../../src/services/playback/testing/startPlayback';
+import {
+  EXTERNAL_URI,
+  getTrackId,
+  startPlayback,
+} from '../../src/services/playback/testing/startPlayback';
 import { getTrackIds } from '../../src/services/playlists/Playlist';
 
 export const TITLES = ['A', 'B', 'C', 'sd-D', 'sd-E', 'usb-F', 'usb-G', 'H'];
 export const STATION_NAMES = ['jazz', 'rock', 'news'];
-export const EXTERNAL_URI = 'content://com.example.files/voice.mp3';
 
 /** The running app, and the model that says what it may do. */
 export async function createWorld() {

@@ -73,6 +73,7 @@ export interface TransportCommands {
   seekTo(positionMs: number): void;
   seekBy(offsetMs: number): void;
   playItem(itemId: number): void;
+  /** Has no effect while stations are active. */
   cycleRepeatMode(): void;
   /** Pauses and removes the notification. The queue and the position stay. */
   closePlayer(): void;
@@ -88,6 +89,7 @@ export interface QueueCommands {
   moveItem(fromIndex: number, toIndex: number): void;
   removeItems(itemIds: readonly number[]): void;
   clearQueue(): void;
+  /** Has no effect while stations are active. */
   toggleShuffle(): void;
 }
 
@@ -123,6 +125,6 @@ export interface PlaybackService
   restoreState(): Promise<void>;
   /** The current position, in the background too. 0 for a station. */
   getPositionMs(): number;
-  /** Plays a `content://` or `file://` URI that another app handed over. */
+  /** Plays a `content://` or `file://` URI that another app handed over, and offers Undo. */
   playExternalFile(uri: string): Promise<void>;
 }

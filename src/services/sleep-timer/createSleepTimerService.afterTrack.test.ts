@@ -31,6 +31,15 @@ describe('startForTrackEnd', () => {
     expect(app.player.getOutput().gain).toBeCloseTo(0.5, 1);
   });
 
+  it('survives a restart and pauses at the end of the restored track', async () => {
+    const app = await startPlaying();
+    await app.sleepTimer.startForTrackEnd();
+    const restarted = await app.restartApp();
+    restarted.playback.play();
+    await restarted.advanceTime(TRACK_DURATION_MS + 1000);
+    expect(restarted.getState().status).toBe('paused');
+  });
+
   it('never makes the next track audible', async () => {
     const app = await startPlaying();
     const audibleSources = new Set();

@@ -103,10 +103,15 @@ export function createSleepTimerService(dependencies: Dependencies): SleepTimerS
     cancelPhase = scheduler.startTimer(delayMs, () => countDown(timer));
   }
 
+  /** A `trackEnd` timer has no deadline. */
+  function hasExpired({ kind, endsAtMs }: SleepTimer): boolean {
+    return kind !== 'trackEnd' && endsAtMs <= scheduler.getTimeMs();
+  }
+
   /** Deep sleep delays the scheduler, so a deadline can pass without its callback. */
   function isOverdue(): boolean {
     const { phase, timer } = store.getState();
-    return phase === 'countingDown' && timer !== null && timer.endsAtMs <= scheduler.getTimeMs();
+    return phase === 'countingDown' && timer !== null && hasExpired(timer);
   }
 
   async function startTimer(
@@ -158,7 +163,7 @@ export function createSleepTimerService(dependencies: Dependencies): SleepTimerS
     async restoreState() {
       const data = await record.readData();
       if (data) store.setState({ mode: data.mode });
-      if (data?.timer && data.timer.endsAtMs > scheduler.getTimeMs()) countDown(data.timer);
+      if (data?.timer && !hasExpired(data.timer)) countDown(data.timer);
       markRestored();
     },
     async startForMinutes(minutes) {

@@ -57,6 +57,17 @@ test('a track with artwork gives its URI', async () => {
   expect(getSnapshot(await startPlayingWithArtwork()).artworkUri).toBe(ARTWORK.uri);
 });
 
+test('a following track with loaded artwork is written once, with its URI', async () => {
+  const fixture = await startPlayingWithArtwork();
+  await fixture.playTitles(['B', 'A']);
+  const writeSnapshot = jest.spyOn(fixture.platform.homeWidget, 'writeSnapshot');
+
+  fixture.playback.skipToNext();
+  await fixture.settle();
+
+  expect(writeSnapshot.mock.calls).toMatchObject([[{ title: 'A', artworkUri: ARTWORK.uri }]]);
+});
+
 test('a following track without artwork clears the URI', async () => {
   const fixture = await startPlayingWithArtwork();
 

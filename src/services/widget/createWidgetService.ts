@@ -12,7 +12,7 @@ export interface WidgetService {
 interface Dependencies {
   homeWidget: HomeWidget;
   settings: Pick<SettingsService, 'store'>;
-  library: Pick<LibraryService, 'loadArtwork'>;
+  library: Pick<LibraryService, 'getCachedArtwork' | 'loadArtwork'>;
   playback: Pick<PlaybackService, 'store' | 'toggleShuffle'>;
 }
 
@@ -28,8 +28,9 @@ export function createWidgetService(dependencies: Dependencies): WidgetService {
     const trackId =
       nowPlaying?.kind === 'track' && !nowPlaying.isMissing ? nowPlaying.track.id : null;
     if (trackId === artwork.trackId) return;
-    artwork = { trackId, uri: '' };
-    if (trackId === null) return;
+    const cachedArtwork = trackId === null ? null : library.getCachedArtwork(trackId, 'large');
+    artwork = { trackId, uri: cachedArtwork?.uri ?? '' };
+    if (trackId === null || cachedArtwork !== undefined) return;
     void library.loadArtwork(trackId, 'large').then((result) => {
       if (!result || artwork.trackId !== trackId) return;
       artwork = { trackId, uri: result.uri };

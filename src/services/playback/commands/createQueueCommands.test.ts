@@ -83,6 +83,18 @@ test('removing the current item at the end of the queue pauses at the first', as
   expect([app.getTitle(), app.getAudibleSource()]).toEqual(['A', null]);
 });
 
+test('removing the current item while paused selects the start of the next one', async () => {
+  const app = await startPlaying();
+  await app.advanceTime(5000);
+  app.playback.pause();
+
+  app.playback.removeItems([app.getItemId('A')]);
+  await app.settle();
+
+  expect(app.player.getNotification()).toMatchObject({ title: 'B', isPlaying: false });
+  expect(app.playback.getPositionMs()).toBe(0);
+});
+
 test('clearQueue stops playback, removes the notification and keeps the shuffle mode', async () => {
   const app = await startPlaying();
   app.playback.toggleShuffle();
@@ -137,6 +149,25 @@ describe('Undo', () => {
     const app = await startPlaying();
 
     await app.playTitles(['D']);
+
+    expect(app.getNotice()).toBeNull();
+  });
+
+  test('after an external file replaced an unedited queue restores it', async () => {
+    const app = await startPlaying();
+    await app.advanceTime(20_000);
+    await app.playExternalFile();
+
+    await app.pressUndo();
+
+    expect(app.getQueueTitles()).toEqual(['A', 'B', 'C', 'D']);
+    expect([app.getAudibleSource(), app.player.getOutput().positionMs]).toEqual(['A', 20_000]);
+  });
+
+  test('is not offered when an external file replaces an empty queue', async () => {
+    const app = await startPlayback();
+
+    await app.playExternalFile();
 
     expect(app.getNotice()).toBeNull();
   });

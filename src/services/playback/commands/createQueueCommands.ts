@@ -9,11 +9,24 @@ import {
   removeItems,
 } from '../queue/editQueue';
 import { findPlayableIndex } from '../queue/findPlayableIndex';
-import { EMPTY_QUEUE, MAX_QUEUE_LENGTH, type Queue, type QueueItem } from '../queue/Queue';
+import {
+  EMPTY_QUEUE,
+  MAX_QUEUE_LENGTH,
+  type Queue,
+  type QueueItem,
+  type QueueSource,
+} from '../queue/Queue';
 import { shuffleQueue, unshuffleQueue } from '../queue/shuffleQueue';
 import type { Navigator } from '../session/createNavigator';
 import { applyActiveQueueEdit } from './applyActiveQueueEdit';
 import { createUndoOffer } from './createUndoOffer';
+
+/** A user who opens a file from another app has not asked to replace the queue. */
+function shouldOfferUndo(replacedQueue: Queue, newSource: QueueSource): boolean {
+  return (
+    replacedQueue.isEdited || (newSource.kind === 'external' && replacedQueue.items.length > 0)
+  );
+}
 
 export function createQueueCommands(context: PlaybackContext, navigator: Navigator): QueueCommands {
   const { session, notices, getRandom } = context;
@@ -50,9 +63,11 @@ export function createQueueCommands(context: PlaybackContext, navigator: Navigat
     const musicQueue = isShuffled ? shuffleQueue(queue, getRandom) : queue;
     const replaceQueue = (): void =>
       session.loadItem({ musicQueue, stationQueue: null, pauseReason: null });
-    if (session.getState().musicQueue.isEdited)
+    if (shouldOfferUndo(session.getState().musicQueue, source)) {
       editWithUndo(replaceQueue, 'playback.queueReplaced');
-    else replaceQueue();
+    } else {
+      replaceQueue();
+    }
   }
 
   function addTracks(
@@ -91,7 +106,8 @@ export function createQueueCommands(context: PlaybackContext, navigator: Navigat
       editWithUndo(() => applyActiveQueueEdit(session, edit), 'playback.queueCleared');
     },
     toggleShuffle() {
-      const { musicQueue } = session.getState();
+      const { musicQueue, stationQueue } = session.getState();
+      if (stationQueue) return;
       session.updateState({
         musicQueue: isShuffleOn()
           ? unshuffleQueue(musicQueue)

@@ -127,3 +127,26 @@ test.each([
 
   expect([app.getTitle(), app.getAudibleSource()]).toEqual([expectedTitle, null]);
 });
+
+test.each(['toggleShuffle', 'cycleRepeatMode'])(
+  '%s during a station leaves the modes of the kept music queue unchanged',
+  async (command) => {
+    const app = await startPlaying();
+    await app.playStationNames(['jazz']);
+
+    app.playback[command]();
+
+    expect(app.getState()).toMatchObject({ isShuffled: false, repeatMode: 'off' });
+  },
+);
+
+test('skipToNext on the only station keeps its connection', async () => {
+  const app = await startPlayback();
+  await app.playStationNames(['jazz']);
+  const nativeItems = app.player.getNativeItems();
+
+  app.playback.skipToNext();
+  await app.settle();
+
+  expect(app.player.getNativeItems()).toEqual(nativeItems);
+});

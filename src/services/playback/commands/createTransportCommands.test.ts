@@ -130,3 +130,13 @@ test('Close removes the notification, and play continues from the same position'
   await app.settle();
   expect(app.player.getOutput()).toMatchObject({ isPlaying: true, positionMs: 9000 });
 });
+
+test('skipToNext on the last track pauses at the start of the first', async () => {
+  const app = await startPlayback();
+  await app.playTitles(['A', 'B'], 1);
+
+  app.playback.skipToNext();
+  await app.settle();
+
+  expect([app.getTitle(), app.getState().status]).toEqual(['A', 'paused']);
+});

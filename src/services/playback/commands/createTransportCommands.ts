@@ -47,7 +47,8 @@ export function createTransportCommands(
   }
 
   function skipToIndex(index: number): void {
-    const { pauseReason } = session.getState();
+    const { pauseReason, stationQueue, isAudible } = session.getState();
+    if (isAudible && index === stationQueue?.currentIndex) return;
     // The listener never paused an unreachable station, so the next one plays.
     session.loadItem({
       ...session.selectIndex(index),
@@ -63,7 +64,8 @@ export function createTransportCommands(
     togglePlayback: () => (selectIsPlayIntended(session.getState()) ? pause() : play()),
     closePlayer: () => session.reloadItem({ pauseReason: 'closed' }),
     cycleRepeatMode() {
-      session.updateState({ repeatMode: NEXT_REPEAT_MODES[session.getState().repeatMode] });
+      const { repeatMode, stationQueue } = session.getState();
+      if (!stationQueue) session.updateState({ repeatMode: NEXT_REPEAT_MODES[repeatMode] });
     },
     skipToNext() {
       const index = navigator.findAdjacentIndex(1);

@@ -16,13 +16,14 @@ export interface NativeEntry {
 export interface NativeQueue {
   /** The current entry, then at most one that follows it without a gap. */
   getEntries(): readonly NativeEntry[];
-  /** Resolves to null without a native call while the player is empty and paused. */
+  /** Resolves to null without a native call while the player is empty. */
   readStatus(): Promise<(AudioPlayerStatus & { wasPausedBySystem: boolean }) | null>;
   loadItem(item: QueueItem, source: AudioSource): Promise<void>;
   appendItem(item: QueueItem, source: AudioSource): Promise<void>;
   removeEntry(index: number): Promise<void>;
   /** Shows `item` in the notification, whichever entry is active. */
   showMetadata(item: QueueItem): Promise<void>;
+  /** Has no effect while the player is empty. */
   setPlayWhenReady(playWhenReady: boolean): Promise<void>;
   setWakeLock(isHeld: boolean): Promise<void>;
   stop(): Promise<void>;
@@ -64,7 +65,7 @@ export function createNativeQueue(context: PlaybackContext): NativeQueue {
     stop,
     getEntries: () => entries,
     async readStatus() {
-      if (entries.length === 0 && !playWhenReady) return null;
+      if (entries.length === 0) return null;
       const status = await audioPlayer.getStatus();
       const wasPausedBySystem = playWhenReady && !status.playWhenReady;
       playWhenReady = status.playWhenReady;
@@ -93,7 +94,7 @@ export function createNativeQueue(context: PlaybackContext): NativeQueue {
       entry.metadata = metadata;
     },
     async setPlayWhenReady(value) {
-      if (value === playWhenReady) return;
+      if (value === playWhenReady || entries.length === 0) return;
       await (value ? audioPlayer.play() : audioPlayer.pause());
       playWhenReady = value;
       if (value) isStopped = false;

@@ -27,6 +27,20 @@ test('the output never stops or drops in gain between two tracks', async () => {
   expect(outputs.filter(({ isPlaying, gain }) => !isPlaying || gain < 1)).toEqual([]);
 });
 
+test('a selected track never runs before its gain is 1', async () => {
+  const app = await startPlaying();
+  const [, { uri }] = app.player.getNativeItems();
+  const gains = new Set();
+  app.player.addOutputListener(
+    ({ activeUri, isPlaying, gain }) => isPlaying && activeUri === uri && gains.add(gain),
+  );
+
+  app.playback.skipToNext();
+  await app.settle();
+
+  expect([...gains]).toEqual([1]);
+});
+
 test('late and repeated status events advance the queue once', async () => {
   const app = await startPlaying();
   app.player.setStatusEventFault({ delayMs: 700, repeatCount: 3 });

@@ -47,6 +47,8 @@ export function createPlayerSynchronizer(
     if (source === 'failed') session.updateState({ loadState: 'failed' });
     if (source === 'failed' || source === 'pending') return;
 
+    // A running player would consume the start of the item before the seek and the gain arrive.
+    await nativeQueue.setPlayWhenReady(false);
     await nativeQueue.loadItem(item, source);
     const positionMs = session.getPositionMs();
     if (positionMs > 0) await audioPlayer.seekTo(positionMs);
@@ -92,7 +94,7 @@ export function createPlayerSynchronizer(
     else if (!isLoaded()) sourceLoader.cancelRequest();
 
     if (isLoaded()) await performSeek();
-    // While the item loads, the player is muted and not paused, so that it still reports an unplug.
+    // While a source is pending, the player is muted and not paused, so the notification offers Pause.
     if (isPlayIntended()) await nativeQueue.setPlayWhenReady(true);
     else if (!isLoaded() && !shouldLoad(item)) await stopUnlessInterrupted();
     if (isLoaded()) await queueSuccessor();

@@ -22,7 +22,8 @@ export function createNavigator({ session, library }: PlaybackContext): Navigato
   const trackEndPauses = createEmitter();
 
   function isPlayable(item: QueueItem): boolean {
-    return item.kind === 'station' || !library.getTrack(item.trackId).isMissing;
+    const { catalog } = library.store.getState();
+    return item.kind === 'station' || catalog.getPlayableDurationMs(item.trackId) !== null;
   }
 
   function findAdjacentIndex(direction: 1 | -1, isCandidate = isPlayable): number {

@@ -1,4 +1,4 @@
-import { startPlaying } from '../testing/startPlayback';
+import { getTrackId, startPlaying } from '../testing/startPlayback';
 
 test('10 s of playback updates the progress store 20 times and the main store never', async () => {
   const app = await startPlaying();
@@ -42,4 +42,13 @@ test('no timer runs while paused', async () => {
   await app.settle();
 
   expect(app.platform.scheduler.getTimerCount()).toBe(0);
+});
+
+test('a duration that a scan changes before the first play reaches the progress store', async () => {
+  const app = await (await startPlaying()).restartApp();
+
+  app.mediaLibrary.updateFile(getTrackId('A'), { durationMs: 90_000, lastModifiedMs: 5000 });
+  await app.library.rescanLibrary();
+
+  expect(app.playback.progressStore.getState().durationMs).toBe(90_000);
 });

@@ -9,7 +9,7 @@ const TICK_INTERVAL_MS = 500;
 
 /** Ticks only while a track is audible and the app is in the foreground. */
 export function createProgressStore(context: PlaybackContext): StoreApi<PlaybackProgress> {
-  const { session, scheduler, appLifecycle } = context;
+  const { session, scheduler, appLifecycle, library } = context;
   const store = createStore<PlaybackProgress>(() => ({ positionMs: 0, durationMs: 0 }));
   const tickTimer = createTimer(scheduler);
 
@@ -25,6 +25,7 @@ export function createProgressStore(context: PlaybackContext): StoreApi<Playback
   }
 
   session.addListener(publishProgress);
+  library.store.subscribe(publishProgress);
   appLifecycle.addForegroundListener(publishProgress);
   return store;
 }
