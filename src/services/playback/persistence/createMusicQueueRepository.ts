@@ -34,7 +34,7 @@ export function createMusicQueueRepository(storage: StorageService): MusicQueueR
     name: 'queueTracks',
     formatVersion: 1,
     schema: trackTableSchema,
-    getData: () => encodeTrackTable(tableItems.values()),
+    getData: () => encodeTrackTable([...tableItems.values()]),
   });
   const queueRecord = storage.defineRecord({
     name: 'musicQueue',

@@ -15,20 +15,10 @@ const sourceSchema = z
   .object({ kind: z.enum(QUEUE_SOURCE_KINDS), name: z.string().optional() })
   .nullable();
 
-/** `itemIds`, `directoryIndexes` and `fileNames` hold one value a track. */
+/** Two columns with one value a track. Splitting off the directories triples the encoding time. */
 export const trackTableSchema = z
-  .object({
-    directoryIds: stringsSchema,
-    itemIds: integersSchema,
-    directoryIndexes: integersSchema,
-    fileNames: stringsSchema,
-  })
-  .refine(
-    ({ directoryIds, itemIds, directoryIndexes, fileNames }) =>
-      directoryIndexes.length === itemIds.length &&
-      fileNames.length === itemIds.length &&
-      directoryIndexes.every((index) => index >= 0 && index < directoryIds.length),
-  );
+  .object({ itemIds: integersSchema, trackIds: stringsSchema })
+  .refine(({ itemIds, trackIds }) => itemIds.length === trackIds.length);
 
 export const musicQueueRecordSchema = z
   .object({

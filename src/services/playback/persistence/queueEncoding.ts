@@ -1,8 +1,9 @@
-import { getBaseName, getParentPath, isExternalTrackId } from '../../library/libraryIds';
+import { isExternalTrackId } from '../../library/libraryIds';
 import { findItemIndex } from '../queue/editQueue';
 import type { Queue, QueueItem } from '../queue/Queue';
 import type { MusicQueueRecord, StationQueueRecord, TrackTable } from './playbackRecords';
 
+type TrackItem = Extract<QueueItem, { kind: 'track' }>;
 export type ItemsById = ReadonlyMap<number, QueueItem>;
 
 /** Falls back to the first item when `itemId` was not stored. */
@@ -10,34 +11,22 @@ function findCurrentIndex(items: readonly QueueItem[], itemId: number | undefine
   return items.length > 0 ? Math.max(findItemIndex(items, itemId), 0) : -1;
 }
 
-/** Omits files that another app opened, since their grants end with the process. */
-export function encodeTrackTable(items: Iterable<QueueItem>): TrackTable {
-  const table: TrackTable = { directoryIds: [], itemIds: [], directoryIndexes: [], fileNames: [] };
-  const indexesByDirectoryId = new Map<string, number>();
-  for (const item of items) {
-    if (item.kind !== 'track' || isExternalTrackId(item.trackId)) continue;
-    const directoryId = getParentPath(item.trackId);
-    let directoryIndex = indexesByDirectoryId.get(directoryId);
-    if (directoryIndex === undefined) {
-      directoryIndex = table.directoryIds.push(directoryId) - 1;
-      indexesByDirectoryId.set(directoryId, directoryIndex);
-    }
-    table.itemIds.push(item.id);
-    table.directoryIndexes.push(directoryIndex);
-    table.fileNames.push(getBaseName(item.trackId));
-  }
-  return table;
+/** The grant for a file that another app opened ends with the process. */
+function isStorableTrack(item: QueueItem): item is TrackItem {
+  return item.kind === 'track' && !isExternalTrackId(item.trackId);
 }
 
-/** `table` must have passed its schema, which checks that the columns agree. */
-export function decodeTrackTable(table: TrackTable): ItemsById {
-  const { directoryIds, itemIds, directoryIndexes, fileNames } = table;
-  const idPrefixes = directoryIds.map((directoryId) => `${directoryId}/`);
+export function encodeTrackTable(items: readonly QueueItem[]): TrackTable {
+  const tracks = items.filter(isStorableTrack);
+  return { itemIds: tracks.map(({ id }) => id), trackIds: tracks.map(({ trackId }) => trackId) };
+}
+
+/** `table` must have passed its schema, which checks that the columns have one length. */
+export function decodeTrackTable({ itemIds, trackIds }: TrackTable): ItemsById {
   const itemsById = new Map<number, QueueItem>();
-  itemIds.forEach((id, index) => {
-    const trackId = idPrefixes[directoryIndexes[index]!]! + fileNames[index]!;
-    itemsById.set(id, { id, kind: 'track', trackId });
-  });
+  itemIds.forEach((id, index) =>
+    itemsById.set(id, { id, kind: 'track', trackId: trackIds[index]! }),
+  );
   return itemsById;
 }
 
