@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { createFakeKeyValueStore } from '../../../dev/fakes/createFakeKeyValueStore';
 import { createFakeScheduler } from '../../../dev/fakes/createFakeScheduler';
 import { createNoticeService } from '../notices/createNoticeService';
-import { createStorageService } from './createStorageService';
+import { createStorageService, FAILURE_REPORT_INTERVAL_MS } from './createStorageService';
 import { MAX_CHUNK_LENGTH, splitIntoChunks } from './recordEncoding';
 
 function createSubject(values = new Map()) {
@@ -26,7 +26,17 @@ function createSubject(values = new Map()) {
     state.first = text;
     return first.saveData();
   };
-  return { keyValueStore, scheduler, values, first, second, saveFirst, getMessageKey };
+  return {
+    keyValueStore,
+    scheduler,
+    notices,
+    storage,
+    values,
+    first,
+    second,
+    saveFirst,
+    getMessageKey,
+  };
 }
 
 async function createRestoredSubject(values?) {
@@ -151,4 +161,43 @@ test('any stored text either loads or is reported and still present', async () =
     }),
     { seed: 1, numRuns: 500 },
   );
+});
+
+describe('after a failed write', () => {
+  let subject;
+  beforeEach(async () => {
+    subject = await createRestoredSubject();
+    subject.keyValueStore.setWritesFailing(true);
+    await subject.saveFirst('old');
+    subject.notices.store.setState({ notice: null });
+  });
+
+  it('the failed retries show no further notice', async () => {
+    await subject.scheduler.advanceTime(FAILURE_REPORT_INTERVAL_MS);
+    expect(subject.getMessageKey()).toBeUndefined();
+  });
+
+  it('a failed save of another record shows the notice again', async () => {
+    await subject.second.saveData();
+    expect(subject.getMessageKey()).toBe('storage.writeFailed');
+  });
+
+  it('a later failed save of the same record shows the notice again and is retried', async () => {
+    await subject.scheduler.advanceTime(FAILURE_REPORT_INTERVAL_MS);
+    await subject.saveFirst('new');
+    expect(subject.getMessageKey()).toBe('storage.writeFailed');
+    subject.keyValueStore.setWritesFailing(false);
+    await subject.scheduler.advanceTime(1000);
+    expect(await readAfterRestart(subject)).toBe('new');
+  });
+});
+
+test('a schema that throws does not block later writes', async () => {
+  const subject = await createRestoredSubject(
+    new Map([['foldtone/third', '{"formatVersion":1,"data":"{"}']]),
+  );
+  const schema = z.string().transform((text) => JSON.parse(text));
+  const third = subject.storage.defineRecord({ name: 'third', formatVersion: 1, schema });
+  await expect(third.readData()).rejects.toThrow();
+  expect(await subject.saveFirst('new')).toBe(true);
 });

@@ -8,6 +8,8 @@ import type { RecordDefinition, StorageService, StoredRecord } from './StorageSe
 
 /** After the last delay, the next save of any record retries, so that an idle app runs no timer. */
 const RETRY_DELAYS_MS = [1000, 5000, 30_000];
+/** Longer than all retries together, so that only a new save repeats the notice. */
+export const FAILURE_REPORT_INTERVAL_MS = 60_000;
 
 interface RecordState {
   key: string;
@@ -30,12 +32,13 @@ export function createStorageService(dependencies: Dependencies): StorageService
   let lastOperation: Promise<unknown> = Promise.resolve();
   let scheduledWrite: Promise<boolean> | undefined;
   let failureCount = 0;
+  const failureReportTimesMs = new Map<RecordState, number>();
   let cancelRetry: CancelTimer | undefined;
 
   /** AsyncStorage merges concurrent reads, so one unreadable key would fail them all. */
   function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
     const result = lastOperation.then(operation);
-    lastOperation = result;
+    lastOperation = result.catch(() => undefined);
     return result;
   }
 
@@ -46,6 +49,20 @@ export function createStorageService(dependencies: Dependencies): StorageService
   function scheduleWrite(): Promise<boolean> {
     scheduledWrite ??= enqueueOperation(writeDirtyRecords);
     return scheduledWrite;
+  }
+
+  /** Reports the failure and restarts the retries, unless it only repeats a recent one. */
+  function handleFailedWrite(records: readonly RecordState[]): void {
+    const timeMs = scheduler.getTimeMs();
+    const isUnreported = (record: RecordState): boolean =>
+      timeMs - (failureReportTimesMs.get(record) ?? -Infinity) >= FAILURE_REPORT_INTERVAL_MS;
+    if (records.some(isUnreported)) {
+      for (const record of records) failureReportTimesMs.set(record, timeMs);
+      reportError('storage.writeFailed');
+      failureCount = 0;
+    }
+    const delayMs = RETRY_DELAYS_MS[failureCount++];
+    if (delayMs !== undefined) cancelRetry = scheduler.startTimer(delayMs, scheduleWrite);
   }
 
   async function writeDirtyRecords(): Promise<boolean> {
@@ -60,13 +77,11 @@ export function createStorageService(dependencies: Dependencies): StorageService
       }));
       await keyValueStore.writeEntries(writes.flatMap((write) => write.entries));
       for (const write of writes) write.record.chunkCount = write.chunkCount;
-      failureCount = 0;
+      failureReportTimesMs.clear();
       return true;
     } catch {
       for (const record of records) dirtyRecords.add(record);
-      if (failureCount === 0) reportError('storage.writeFailed');
-      const delayMs = RETRY_DELAYS_MS[failureCount++];
-      if (delayMs !== undefined) cancelRetry = scheduler.startTimer(delayMs, scheduleWrite);
+      handleFailedWrite(records);
       return false;
     }
   }
