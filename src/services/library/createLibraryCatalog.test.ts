@@ -1,3 +1,4 @@
+import { generateLibrary } from '../../../dev/generateLibrary';
 import { createFiles, SD_VOLUME, startLibrary } from './testing/startLibrary';
 
 const ALBUM_ID = 'internal/Music/Band/Home';
@@ -115,6 +116,16 @@ describe('searchLibrary', () => {
   it('finds directories by name', async () => {
     const { directories } = await context.library.searchLibrary('DISC', 9);
     expect(getNames(directories)).toEqual(['disc 2', 'Disc 10']);
+  });
+
+  it('does not rebuild its index for a new sort order', async () => {
+    context.mediaLibrary.addFiles(generateLibrary(2000));
+    await context.library.rescanLibrary();
+    await context.library.searchLibrary('', 9);
+    const yieldToEventLoop = jest.spyOn(context.scheduler, 'yieldToEventLoop');
+    context.library.setTrackSortOrder(ALBUM_ID, 'title');
+    await context.library.searchLibrary('home', 9);
+    expect(yieldToEventLoop).not.toHaveBeenCalled();
   });
 
   it('finds a track that was added after the index was built', async () => {

@@ -8,9 +8,9 @@ import {
   readTrack,
 } from './directoryTracks';
 import {
-  buildDirectoryTree,
   type DirectoryNode,
   flattenTree,
+  getDirectoryTree,
   getNodeId,
   selectTopDirectories,
   summarizeDirectory,
@@ -39,7 +39,7 @@ export function createLibraryCatalog(source: CatalogSource, trackCache: TrackCac
   const { storedVolumes, availableVolumes, hiddenDirectoryIds, trackSortOrders } = source;
   const availableVolumesById = new Map(availableVolumes.map((volume) => [volume.id, volume]));
   const trees = new Map(
-    availableVolumes.map((volume) => [volume.id, buildDirectoryTree(volume, hiddenDirectoryIds)]),
+    availableVolumes.map((volume) => [volume.id, getDirectoryTree(volume, hiddenDirectoryIds)]),
   );
   const rootNodes = [...trees.values()].flatMap((tree) => tree.get('') ?? []);
   const getStoredTrack = trackCache.memoizeReader((trackId) =>

@@ -1,3 +1,5 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
 import { createTextIndex, type TextIndex } from '../../lib/createTextIndex';
 import type { Scheduler } from '../../platform/Scheduler';
 import type { TreeCatalog } from './createLibraryCatalog';
@@ -13,10 +15,13 @@ interface LibraryIndex {
   directories: TextIndex<DirectoryNode>;
 }
 
-async function buildIndex(catalog: TreeCatalog, scheduler: Scheduler): Promise<LibraryIndex> {
+async function buildIndex(
+  rootNodes: readonly DirectoryNode[],
+  scheduler: Scheduler,
+): Promise<LibraryIndex> {
   const index: LibraryIndex = { trackIds: createTextIndex(), directories: createTextIndex() };
   const slicer = createWorkSlicer(scheduler);
-  for (const node of catalog.rootNodes.flatMap((root) => flattenTree(root))) {
+  for (const node of rootNodes.flatMap((root) => flattenTree(root))) {
     index.directories.addEntry(node, getBaseName(node.path));
     if (!node.directory) continue;
     const idPrefix = `${getNodeId(node)}/`;
@@ -32,15 +37,17 @@ export function createLibrarySearch(
   scheduler: Scheduler,
   getCatalog: () => TreeCatalog,
 ): Pick<LibraryService, 'searchLibrary' | 'releaseSearchIndex'> {
-  let latest: { catalog: TreeCatalog; index: Promise<LibraryIndex> } | undefined;
+  let latest: { rootNodes: readonly DirectoryNode[]; index: Promise<LibraryIndex> } | undefined;
 
   return {
     async searchLibrary(query, maxCount) {
-      const catalog = getCatalog();
-      if (latest?.catalog !== catalog) latest = { catalog, index: buildIndex(catalog, scheduler) };
+      const { rootNodes } = getCatalog();
+      if (!latest || !shallow(latest.rootNodes, rootNodes)) {
+        latest = { rootNodes, index: buildIndex(rootNodes, scheduler) };
+      }
       const { trackIds, directories } = await latest.index;
       return {
-        tracks: trackIds.searchEntries(query, maxCount).map(catalog.getTrack),
+        tracks: trackIds.searchEntries(query, maxCount).map(getCatalog().getTrack),
         directories: directories.searchEntries(query, maxCount).map(summarizeDirectory),
       };
     },

@@ -118,3 +118,38 @@ describe('a move', () => {
     expect(moves).toEqual([]);
   });
 });
+
+describe('a track of a forgotten volume', () => {
+  const OLD_ID = 'SD-1/Music/old.mp3';
+  const OLD_FILE = { ...FILE, relativePath: 'Music/old.mp3' };
+
+  async function addNewCard() {
+    mediaLibrary.addVolume({ id: 'SD-2', kind: 'sd' });
+    mediaLibrary.addFiles([{ ...OLD_FILE, volumeId: 'SD-2' }]);
+    await library.rescanLibrary();
+  }
+
+  async function forgetOldCard() {
+    library.forgetVolume('SD-1');
+    await context.settlePromises();
+  }
+
+  beforeEach(async () => {
+    referencedIds = mediaLibrary.addFiles([{ ...OLD_FILE, volumeId: 'SD-1' }]);
+    await library.rescanLibrary();
+    mediaLibrary.unmountVolume('SD-1');
+    await context.settlePromises();
+  });
+
+  it('moves to its copy on a volume that is already mounted', async () => {
+    await addNewCard();
+    await forgetOldCard();
+    expect(moves).toEqual([[OLD_ID, 'SD-2/Music/old.mp3']]);
+  });
+
+  it('moves to its copy on a volume that is mounted later', async () => {
+    await forgetOldCard();
+    await addNewCard();
+    expect(moves).toEqual([[OLD_ID, 'SD-2/Music/old.mp3']]);
+  });
+});

@@ -150,3 +150,10 @@ describe('a rescan', () => {
     expect([getTitles(), context.getState().scan.error]).toEqual([['First', 'Second'], null]);
   });
 });
+
+test('a name that starts with an ellipsis is listed, and a macOS companion file is not', async () => {
+  const expectedIds = ['USB-1/Car/...And Justice/01.mp3', FIRST_ID, 'USB-1/Car/Z/...Baby.mp3'];
+  mediaLibrary.addFiles(createFiles(...expectedIds, 'USB-1/Car/._01.mp3'));
+  await library.requestUsbGrant('USB-1');
+  expect(context.getCatalog().getDirectoryTrackIds('USB-1/Car').sort()).toEqual(expectedIds);
+});

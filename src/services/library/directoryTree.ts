@@ -17,7 +17,7 @@ export interface DirectoryNode {
 /** The visible directories of one volume by path. Empty when the volume has no visible track. */
 export type DirectoryTree = ReadonlyMap<string, DirectoryNode>;
 
-export function buildDirectoryTree(
+function buildDirectoryTree(
   volume: StoredVolume,
   hiddenDirectoryIds: readonly string[],
 ): DirectoryTree {
@@ -56,6 +56,23 @@ export function buildDirectoryTree(
     }
   }
   return nodes;
+}
+
+const latestTrees = new WeakMap<
+  StoredVolume,
+  { hiddenDirectoryIds: readonly string[]; tree: DirectoryTree }
+>();
+
+/** Keeps its identity while both arguments do, so that a new sort order rebuilds nothing. */
+export function getDirectoryTree(
+  volume: StoredVolume,
+  hiddenDirectoryIds: readonly string[],
+): DirectoryTree {
+  const latest = latestTrees.get(volume);
+  if (latest?.hiddenDirectoryIds === hiddenDirectoryIds) return latest.tree;
+  const tree = buildDirectoryTree(volume, hiddenDirectoryIds);
+  latestTrees.set(volume, { hiddenDirectoryIds, tree });
+  return tree;
 }
 
 export function getNodeId(node: DirectoryNode): string {

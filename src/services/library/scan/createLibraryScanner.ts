@@ -47,7 +47,14 @@ export function createLibraryScanner(dependencies: Dependencies): LibraryScanner
   let listedTrackCount = 0;
 
   async function commitVolumes(scannedVolumes: readonly ScannedVolume[]): Promise<void> {
-    const { volumes, moves } = await reconcileVolumes(scannedVolumes, {
+    // A forgotten volume is never scanned again, so each commit looks for its referenced tracks.
+    const forgottenVolumes = table
+      .getVolumes()
+      .filter(
+        ({ id, directories }) =>
+          directories.length === 0 && !scannedVolumes.some((other) => other.id === id),
+      );
+    const { volumes, moves } = await reconcileVolumes([...scannedVolumes, ...forgottenVolumes], {
       slicer,
       storedVolumes: table.getVolumes(),
       isVolumeAvailable: (volumeId) => access.findAvailableVolume(volumeId) !== undefined,

@@ -14,8 +14,9 @@ import {
 } from '../packedDirectory';
 
 const INDEX_PAGE_SIZE = 2000;
-/** Dot files include the `._name.mp3` companions that macOS writes. */
-const IGNORED_USB_NAME_PATTERN = /^(\.|\$RECYCLE\.BIN$|System Volume Information$|LOST\.DIR$)/i;
+/** Dot files include the `._name.mp3` companions that macOS writes, but not `...Title`. */
+const IGNORED_USB_NAME_PATTERN =
+  /^(\.(?!\.)|\$RECYCLE\.BIN$|System Volume Information$|LOST\.DIR$)/i;
 
 export interface VolumeListing {
   /** Holds no empty directory. */

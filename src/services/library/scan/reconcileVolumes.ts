@@ -43,8 +43,7 @@ export async function reconcileVolumes(
     const referencedIds = missingFiles.length > 0 ? context.collectReferencedIds() : null;
     if (referencedIds) {
       missingFiles = missingFiles.filter(({ trackId }) => referencedIds.has(trackId));
-      const targets = context.isVolumeAvailable(scanned.id) ? moveTargets : [];
-      const matches = await matchMovedFiles(missingFiles, targets, slicer);
+      const matches = await matchMovedFiles(missingFiles, moveTargets, slicer);
       matches.forEach((newTrackId, trackId) => moves.set(trackId, newTrackId));
       missingFiles = missingFiles.filter(({ trackId }) => !moves.has(trackId));
     }
