@@ -13,6 +13,14 @@ describe('parsePlaylistFile', () => {
     expect(parsePlaylistFile(text)).toEqual({ format: 'm3u', entryUris: ['a #1.mp3', 'b.mp3'] });
   });
 
+  it.each([
+    ['#EXTINF:200,x\n#1 Crush.mp3', ['#1 Crush.mp3']],
+    ['#EXTINF:200,x\n# old.mp3', []],
+    ['#EXTM3U\n#old.mp3', []],
+  ])('reads the line that starts with "#" in %j as the entries %j', (text, expectedUris) => {
+    expect(parsePlaylistFile(text).entryUris).toEqual(expectedUris);
+  });
+
   it('drops a byte order mark before the first entry', () => {
     expect(parsePlaylistFile('\uFEFFC:\\a.mp3').entryUris).toEqual(['C:\\a.mp3']);
   });

@@ -9,6 +9,14 @@ const PLS_ENTRY = /^file(\d+)\s*=(.*)$/is;
 /** RFC 8216 requires the first tag in a media playlist and one of the others in a master playlist. */
 const HLS_TAG = /^#EXT-X-(TARGETDURATION|STREAM-INF|I-FRAME-STREAM-INF|MEDIA|MEDIA-SEQUENCE):/i;
 
+/** A relative path can start with "#", as "#1 Crush.mp3" does. A comment has a space after it. */
+const HASH_PATH = /^#(?!EXT|PLAYLIST:|[#\s])[^:]*\.(mp3|m4a|aac|flac|ogg|opus|wav)$/i;
+
+function isM3uEntry(line: string, index: number, lines: readonly string[]): boolean {
+  if (!line.startsWith('#')) return true;
+  return HASH_PATH.test(line) && /^#EXTINF/i.test(lines[index - 1] ?? '');
+}
+
 function parsePlsEntries(lines: readonly string[]): string[] {
   const entries: { index: number; uri: string }[] = [];
   for (const line of lines) {
@@ -31,5 +39,5 @@ export function parsePlaylistFile(text: string): PlaylistFile {
   if (lines.some((line) => PLS_HEADER.test(line) || PLS_ENTRY.test(line))) {
     return { format: 'pls', entryUris: parsePlsEntries(lines) };
   }
-  return { format: 'm3u', entryUris: lines.filter((line) => !line.startsWith('#')) };
+  return { format: 'm3u', entryUris: lines.filter(isM3uEntry) };
 }

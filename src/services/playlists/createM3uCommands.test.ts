@@ -36,6 +36,12 @@ describe('importPlaylist', () => {
   it.each([
     ['the #PLAYLIST directive', '#EXTM3U\r\n#PLAYLIST: Mix \r\na.mp3', 'Run.m3u', 'Mix'],
     ['the file name', 'a.mp3', 'Lists/Vol. 2.m3u8', 'Vol. 2'],
+    [
+      'the file when #PLAYLIST is not UTF-8',
+      Buffer.from('#PLAYLIST:Fête\na.mp3', 'latin1'),
+      'Run.m3u',
+      'Run',
+    ],
     ['fallbackName', 'a.mp3', null, 'Imported'],
   ])('names the playlist after %s', async (_source, content, path, expectedName) => {
     expect((await importContent(content, { path })).result.playlist.name).toBe(expectedName);

@@ -99,7 +99,8 @@ export function createM3uCommands(dependencies: Dependencies): M3uCommands {
     if (trackIds.length === 0) return { entryCount, unmatchedEntries };
 
     const fileStem = removeExtension(getBaseName(path)).trim();
-    const name = parseM3uName(text) || fileStem || fallbackName;
+    const statedName = parseM3uName(text);
+    const name = (statedName.includes('\uFFFD') ? '' : statedName) || fileStem || fallbackName;
     const existingNames = repository.getPlaylists().map((playlist) => playlist.name);
     const { playlist, error } = insertPlaylist(createUniqueName(name, existingNames), trackIds);
     return error ? { error } : { playlist, entryCount, unmatchedEntries };

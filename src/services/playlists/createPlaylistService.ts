@@ -33,6 +33,10 @@ export function createPlaylistService(dependencies: Dependencies): PlaylistServi
   const { store, getPlaylist, getPlaylists, waitUntilRestored } = repository;
   connectLibrary({ ...dependencies, repository });
 
+  // Undo can bring these back, so the library must keep the titles of the missing ones.
+  let lastRemovedItems: readonly PlaylistItem[] = [];
+  library.addTrackReferenceSource(() => lastRemovedItems.map((item) => item.trackId));
+
   function revisePlaylist(playlist: Playlist, changes: Partial<Playlist>): Playlist {
     const revision = repository.buildRevision(playlist, changes);
     void repository.savePlaylists(
@@ -74,9 +78,11 @@ export function createPlaylistService(dependencies: Dependencies): PlaylistServi
   function removeMatchingItems(playlistId: string, isMatch: (item: PlaylistItem) => boolean): void {
     const playlist = getPlaylist(playlistId);
     if (!playlist) return;
-    const keptItems = playlist.items.filter((item) => !isMatch(item));
-    const count = playlist.items.length - keptItems.length;
+    const removedItems = new Set(playlist.items.filter(isMatch));
+    const count = removedItems.size;
     if (count === 0) return;
+    const keptItems = playlist.items.filter((item) => !removedItems.has(item));
+    lastRemovedItems = [...removedItems];
     revisePlaylist(playlist, { items: keptItems });
 
     const undoRemoval = (): void => {

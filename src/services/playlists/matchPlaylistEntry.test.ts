@@ -20,6 +20,7 @@ it.each([
   ['/home/me/a/intro.mp3', 'introA'],
   ['/storage/1234-ABCD/Music/B/Intro.mp3', 'introBOnSd'],
   ['/sdcard/Music/B/Intro.mp3', 'introB'],
+  ['primary/Music/B/Intro.mp3', 'introB'],
   ['100%25.mp3', 'percent'],
 ])('matches %s to the track %s', (entry, trackId) => {
   expect(matchPlaylistEntry(matcher, entry, '')).toEqual({ trackId });
@@ -32,6 +33,7 @@ it.each([
   ['ntro.mp3', 'notFound'],
   ['http://example.test/A/Intro.mp3', 'stream'],
   ['Music/Caf\uFFFD.mp3', 'notUtf8'],
+  ['C:\\Bj\uFFFDrk\\Halo #1.mp3', 'notUtf8'],
   ['file:///Music/Caf%E9.mp3', 'notUtf8'],
 ])('leaves %s unmatched as %s', (entry, reason) => {
   expect(matchPlaylistEntry(matcher, entry, '')).toEqual({ reason });

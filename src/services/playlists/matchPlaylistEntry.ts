@@ -8,7 +8,8 @@ const LOCAL_URL_PREFIX = /^(file|content|smb):/i;
 /** A scheme has at least two letters, which sets it apart from a drive letter. */
 const URL_PREFIX = /^[a-z][a-z\d+.-]+:\/\//i;
 const ABSOLUTE_PATH_PREFIX = /^(\/|[a-z]:)/i;
-const PRIMARY_VOLUME_ALIAS = /^\/+(sdcard|mnt\/sdcard|storage\/self\/primary)\//;
+/** Poweramp writes `primary/` without a leading slash. */
+const PRIMARY_VOLUME_ALIAS = /^(\/+(sdcard|mnt\/sdcard|storage\/self\/primary)|primary)\//;
 
 function decodePercentEscapes(text: string): string {
   return text.replace(/(%[\da-f]{2})+/gi, (escapes) => {
@@ -22,7 +23,8 @@ function decodePercentEscapes(text: string): string {
 
 /** Resolves `.` and `..`, and a relative `path` against `baseDirectory`. */
 function resolvePath(path: string, baseDirectory: string): string {
-  const fullPath = ABSOLUTE_PATH_PREFIX.test(path) ? path : `${baseDirectory}/${path}`;
+  const isAbsolute = ABSOLUTE_PATH_PREFIX.test(path) || PRIMARY_VOLUME_ALIAS.test(path);
+  const fullPath = isAbsolute ? path : `${baseDirectory}/${path}`;
   const segments: string[] = [];
   for (const segment of fullPath.replace(PRIMARY_VOLUME_ALIAS, '/storage/emulated/0/').split('/')) {
     if (segment === '..') segments.pop();
@@ -55,7 +57,10 @@ export function matchPlaylistEntry(
     .sort((first, second) => second.segmentCount - first.segmentCount);
   const [trackId, otherTrackId] = best?.trackIds ?? [];
 
-  if (trackId !== undefined && otherTrackId === undefined) return { trackId };
+  // A garbled directory name that ends the match may be what tells two albums apart.
+  const unmatchedSegment = paths[0]?.split('/').at(-1 - (best?.segmentCount ?? 0));
+  const isUnique = trackId !== undefined && otherTrackId === undefined;
+  if (isUnique && !unmatchedSegment?.includes('\uFFFD')) return { trackId };
   if (paths[0]?.includes('\uFFFD')) return { reason: 'notUtf8' };
   return { reason: trackId === undefined ? 'notFound' : 'ambiguous' };
 }

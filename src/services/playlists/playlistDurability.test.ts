@@ -130,3 +130,17 @@ it('restores the state of the last edit when the process is killed after any wri
     expect(restarted.getContents()).toEqual(expected);
   }
 });
+
+test('Undo of Remove missing after a rescan restores the title', async () => {
+  const app = await startFakeDevice(createMediaLibrary([]));
+  const [trackId] = app.platform.mediaLibrary.addFiles([{ relativePath: 'a.mp3', title: 'Song' }]);
+  await app.rescanLibrary();
+  const { playlist } = await app.playlists.createPlaylist('Run', [trackId]);
+  app.platform.mediaLibrary.removeFile(trackId);
+  await app.rescanLibrary();
+  await app.playlists.removeMissingItems(playlist.id);
+  await app.rescanLibrary();
+  app.getNotice().action.onPress();
+  expect(app.getContents()).toEqual({ Run: [trackId] });
+  expect(app.library.getTrack(trackId).title).toBe('Song');
+});

@@ -32,6 +32,10 @@ test('the probe closes its connection to an endless stream', async () => {
 test.each([
   ['PLS with a BOM, CRLF and mixed case', `\uFEFF[Playlist]\r\nfILE1=${AUDIO.url}\r\n`],
   ['PLS with File10 before File1', `[playlist]\nFile10=${ORIGIN}/other\nFile1=${AUDIO.url}`],
+  [
+    'PLS with byte 0xFF in a title',
+    Buffer.from(`File1=${AUDIO.url}\nTitle1=\xcc\xe0\xff\xea`, 'latin1'),
+  ],
   ['extended M3U', `#EXTM3U\n#EXTINF:-1,Jazz\n${AUDIO.url}\n${ORIGIN}/other`],
   ['M3U in several chunks', ['#EXTM3U\nhttp://exam', '', 'ple.test/audio']],
 ])('%s behind an .mp3 extension resolves to its first entry', async (_description, body) => {

@@ -20,9 +20,9 @@ export class StreamResolutionError extends Error {
   override name = 'StreamResolutionError';
 }
 
-/** True for control characters other than whitespace and end-of-file, and for MPEG's sync byte. */
+/** True for control characters other than whitespace and end-of-file. */
 function isBinaryByte(byte: number): boolean {
-  return byte < 0x09 || (byte > 0x0d && byte < 0x1a) || byte === 0xff;
+  return byte < 0x09 || (byte > 0x0d && byte < 0x1a);
 }
 
 /** Returns the body's complete lines within MAX_PROBE_BYTE_COUNT, or null as soon as it is binary. */
