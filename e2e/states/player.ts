@@ -10,6 +10,17 @@ function playDirectory({ page }: PreviewPage, directoryId: string): Promise<void
   }, directoryId);
 }
 
+async function playFavourite(preview: PreviewPage, uriFault?: string): Promise<void> {
+  await preview.page.evaluate((fault) => {
+    const { services, platform } = window.foldtone;
+    const { favourites } = services.radio.store.getState();
+    platform.audioPlayer.setUriFault(favourites[0].streamUrl, fault ?? null);
+    services.playback.playStations(favourites, 0, { kind: 'radio', name: 'favourites' });
+  }, uriFault);
+}
+
+const STATION_SCENARIOS = ['playing', 'saved-stations'];
+
 export const SCREEN_STATES: ScreenState[] = [
   { name: 'player-first-launch', scenarios: ['first-launch'] },
   { name: 'player-scanning', scenarios: ['scanning'] },
@@ -37,6 +48,30 @@ export const SCREEN_STATES: ScreenState[] = [
         (volumeId) => window.foldtone.platform.mediaLibrary.unmountVolume(volumeId),
         DEMO_USB_VOLUME_ID,
       );
+    },
+  },
+  {
+    name: 'player-station',
+    scenarios: STATION_SCENARIOS,
+    async reachState(preview) {
+      await playFavourite(preview);
+      await preview.page.getByText(preview.translate('player.live'), { exact: true }).waitFor();
+      await preview.page.evaluate(() =>
+        window.foldtone.platform.audioPlayer.emitStreamTitle('Five to Midnight'),
+      );
+    },
+  },
+  {
+    name: 'player-station-connecting',
+    scenarios: STATION_SCENARIOS,
+    reachState: (preview) => playFavourite(preview, 'stall'),
+  },
+  {
+    name: 'player-station-unreachable',
+    scenarios: STATION_SCENARIOS,
+    async reachState(preview) {
+      await playFavourite(preview, 'error');
+      await preview.getControl('common.retry').waitFor();
     },
   },
   {

@@ -31,12 +31,18 @@ export const SCREEN_STATES: ScreenState[] = [
     ),
   ),
   createQueueState('queue-stations', ['queue-stations']),
-  createQueueState('queue-swipe', ['playing'], ({ getControlByText }) =>
-    holdDrag(getControlByText('Salt and Rope'), { x: -130 }),
-  ),
-  createQueueState('queue-drag', ['playing'], ({ page }) =>
-    holdDrag(page.getByTestId('drag-handle').first(), { y: 90 }),
-  ),
+  {
+    ...createQueueState('queue-swipe', ['playing'], ({ getControlByText }) =>
+      holdDrag(getControlByText('Salt and Rope'), { x: -130 }),
+    ),
+    isMidGesture: true,
+  },
+  {
+    ...createQueueState('queue-drag', ['playing'], ({ page }) =>
+      holdDrag(page.getByTestId('drag-handle').first(), { y: 90 }),
+    ),
+    isMidGesture: true,
+  },
   createQueueState('queue-keyboard-removal', ['playing'], ({ getControlByText }) =>
     getControlByText('Salt and Rope').press('Delete'),
   ),

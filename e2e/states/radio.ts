@@ -21,7 +21,7 @@ export const SCREEN_STATES: ScreenState[] = [
   {
     name: 'radio-genre-results',
     path,
-    reachState: ({ getControlByText }) => getControlByText('Classical').click(),
+    reachState: ({ getControl }) => getControl('genres.classical').click(),
   },
   { name: 'radio-no-results', path, reachState: (preview) => typeQuery(preview, 'theremin') },
   { name: 'radio-loading', path, scenarios: ['radio-loading'] },

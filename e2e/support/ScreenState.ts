@@ -6,6 +6,8 @@ import { openPreview, type PreviewOptions, type PreviewPage } from './openPrevie
 /** A state that the screenshots, the axe test and the clipping test all visit, in any language. */
 export interface ScreenState extends PreviewOptions {
   name: string;
+  /** Set while a row is dragged, which moves its text out of bounds on purpose. */
+  isMidGesture?: boolean;
   reachState?(preview: PreviewPage): Promise<unknown>;
 }
 

@@ -18,6 +18,8 @@ export interface ScreenHeaderProps {
 
 export const HEADER_HEIGHT = 56;
 
+const MAX_WORD_WIDTH = 256;
+
 export function BackButton(): ReactNode {
   const { translate } = useTranslator();
   return <IconButton icon="chevron-back" label={translate('common.back')} onPress={router.back} />;
@@ -26,7 +28,10 @@ export function BackButton(): ReactNode {
 /** The title is centred, or takes all the room beside the buttons when text is large. */
 export function ScreenHeader({ title, hasBackButton, actions }: ScreenHeaderProps): ReactNode {
   const styles = useStyles();
-  const { isLargeText } = useTheme();
+  const { isLargeText, estimateTextWidth } = useTheme();
+  // With large text the actions move to a second line before a word of the title would break.
+  const wordWidths = title.split(/[ -]/).map((word) => estimateTextWidth(word, 'header'));
+  const flexBasis = Math.min(Math.max(...wordWidths), MAX_WORD_WIDTH);
   return (
     <View style={[styles.bar, { marginTop: useSafeAreaInsets().top }]}>
       <View style={styles.side}>{hasBackButton && <BackButton />}</View>
@@ -34,7 +39,7 @@ export function ScreenHeader({ title, hasBackButton, actions }: ScreenHeaderProp
         variant="header"
         role="heading"
         align={isLargeText ? 'left' : 'center'}
-        style={styles.title}
+        style={[styles.title, isLargeText && { flexBasis }]}
       >
         {title}
       </AppText>
@@ -47,7 +52,10 @@ const useStyles = createStyles(({ isLargeText, spacing }) => ({
   bar: {
     minHeight: HEADER_HEIGHT,
     flexDirection: 'row',
+    flexWrap: isLargeText ? 'wrap' : 'nowrap',
+    alignContent: 'center',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     paddingHorizontal: spacing.xs,
   },
   side: { flexDirection: 'row', ...(!isLargeText && { flex: 1, minWidth: 48 }) },

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { createStyles } from '../theme/createStyles';
@@ -23,6 +23,7 @@ interface SegmentedControlProps<Value> {
   segments: readonly Segment<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  selectedSegmentRef?: Ref<View>;
 }
 
 const ICON_AND_PADDING_WIDTH = 28;
@@ -33,10 +34,11 @@ export function SegmentedControl<Value extends string>(
 ): ReactNode {
   const { label, segments, value, onChange } = props;
   const styles = useStyles();
-  const { durationMs, iconSize, estimateTextWidth } = useTheme();
+  const { durationMs, iconSize, spacing, estimateTextWidth } = useTheme();
   const isMotionReduced = useReducedMotion();
   const [size, onLayout] = useLayoutSize();
-  const segmentWidth = (size?.width ?? Infinity) / segments.length;
+  const windowWidth = useWindowDimensions().width;
+  const segmentWidth = (size?.width ?? windowWidth - 2 * spacing.gutter) / segments.length;
   const doLabelsFit = segments.every(
     (segment) => estimateTextWidth(segment.label, 'button') + ICON_AND_PADDING_WIDTH < segmentWidth,
   );
@@ -45,6 +47,7 @@ export function SegmentedControl<Value extends string>(
   function getSegmentProps(segment: Segment<Value>): TouchableProps {
     return {
       role: 'tab',
+      ref: segment.value === value ? props.selectedSegmentRef : undefined,
       label: segment.label,
       'aria-selected': segment.value === value,
       'aria-checked': undefined,

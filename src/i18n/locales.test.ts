@@ -79,6 +79,8 @@ describe.each(LANGUAGES)('the %s locale', (language) => {
     );
 
     const untranslatedForms = forms
+      // Most genre names are international; getGenreName.test.ts checks that none is forgotten.
+      .filter(({ key }) => !key.startsWith('genres.'))
       .filter(({ key, text }) => listEnglishForms(key).includes(text))
       .filter(({ text }) => listWords(text).some((word) => !sharedWords.includes(word)));
 

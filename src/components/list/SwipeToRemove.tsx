@@ -24,7 +24,7 @@ interface SwipeToRemoveProps {
 
 export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): ReactNode {
   const styles = useStyles();
-  const { iconSize, durationMs } = useTheme();
+  const { iconSize, durationMs, isLargeText } = useTheme();
   const { translate } = useTranslator();
   const { width } = useWindowDimensions();
   const translationX = useSharedValue(0);
@@ -57,9 +57,11 @@ export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): React
     <View style={styles.container}>
       <Animated.View aria-hidden style={[styles.panel, panelStyle]}>
         <Icon name="trash-outline" size={iconSize.trailing} color="error" />
-        <AppText variant="button" color="error">
-          {translate('common.remove')}
-        </AppText>
+        {!isLargeText && (
+          <AppText variant="button" color="error">
+            {translate('common.remove')}
+          </AppText>
+        )}
       </Animated.View>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <Animated.View style={rowStyle}>{children}</Animated.View>

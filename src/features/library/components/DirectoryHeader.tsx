@@ -34,7 +34,7 @@ export function DirectoryHeader(props: DirectoryHeaderProps): ReactNode {
   const { isLargeText, radius } = useTheme();
   const { translate, formatDuration } = useTranslator();
   const artworkTrack = useTrack(listing.artworkTrackId);
-  const isNameShort = name.length <= MAX_DISPLAY_NAME_LENGTH && !isLargeText;
+  const regularVariant = name.length <= MAX_DISPLAY_NAME_LENGTH ? 'display' : 'headline';
   return (
     <CollectionHeader tint={tint} onLayout={onLayout}>
       <Breadcrumbs directories={listing.breadcrumbs} />
@@ -48,7 +48,7 @@ export function DirectoryHeader(props: DirectoryHeaderProps): ReactNode {
           />
         )}
         <View style={styles.texts}>
-          <AppText variant={isNameShort ? 'display' : 'headline'} role="heading">
+          <AppText variant={isLargeText ? 'title' : regularVariant} role="heading">
             {name}
           </AppText>
           <AppText variant="subtitle" color="textSecondary">
@@ -59,28 +59,27 @@ export function DirectoryHeader(props: DirectoryHeaderProps): ReactNode {
           </AppText>
         </View>
       </View>
-      <ButtonRow justify="space-between">
+      <ButtonRow>
         <Button
           isCompact
           icon="add"
           label={translate('directories.addToQueue')}
           text={translate('options.addToQueue')}
+          style={!isLargeText && styles.leadingButton}
           onPress={onAddToQueue}
         />
-        <ButtonRow>
-          <IconButton
-            variant="tonal"
-            icon="shuffle"
-            label={translate('directories.shuffleDirectory')}
-            onPress={() => onPlay(true)}
-          />
-          <Button
-            variant="primary"
-            icon="play"
-            label={translate('directories.playDirectory')}
-            onPress={() => onPlay(false)}
-          />
-        </ButtonRow>
+        <IconButton
+          variant="tonal"
+          icon="shuffle"
+          label={translate('directories.shuffleDirectory')}
+          onPress={() => onPlay(true)}
+        />
+        <Button
+          variant="primary"
+          icon="play"
+          label={translate('directories.playDirectory')}
+          onPress={() => onPlay(false)}
+        />
       </ButtonRow>
     </CollectionHeader>
   );
@@ -88,5 +87,6 @@ export function DirectoryHeader(props: DirectoryHeaderProps): ReactNode {
 
 const useStyles = createStyles(({ spacing }) => ({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  leadingButton: { marginRight: 'auto' },
   texts: { flex: 1, gap: spacing.xs },
 }));

@@ -36,7 +36,7 @@ function useNoticeTimeout(notice: Notice, isSuspended: boolean): void {
 
 function Snackbar({ notice }: { notice: Notice }): ReactNode {
   const styles = useStyles();
-  const { iconSize } = useTheme();
+  const { iconSize, isLargeText } = useTheme();
   const { notices } = useServices();
   const { translate } = useTranslator();
   const [isActionFocused, setActionFocused] = useState(false);
@@ -55,8 +55,10 @@ function Snackbar({ notice }: { notice: Notice }): ReactNode {
   return (
     <View testID="snackbar" style={styles.snackbar}>
       <View style={styles.message}>
-        {notice.isError && <Icon name="alert-circle" size={iconSize.trailing} color="background" />}
-        <AppText variant="rowTitle" color="background">
+        {notice.isError && !isLargeText && (
+          <Icon name="alert-circle" size={iconSize.trailing} color="background" />
+        )}
+        <AppText variant={isLargeText ? 'subtitle' : 'rowTitle'} color="background">
           {message}
         </AppText>
       </View>

@@ -73,7 +73,7 @@ export function EmptyPlayer(): ReactNode {
           style={[styles.tile, { borderRadius: (radius.artwork * tileSize) / MAX_TILE_SIZE }]}
         />
       )}
-      <AppText variant="headline" align="center" role="heading">
+      <AppText variant={isLargeText ? 'title' : 'headline'} align="center" role="heading">
         {translate(titleKey)}
       </AppText>
       <AppText color="textSecondary" align="center" style={styles.message}>

@@ -22,13 +22,19 @@ export function PlayerControls({ nowPlaying }: { nowPlaying: NowPlaying }): Reac
   const styles = useStyles();
   const { translate } = useTranslator();
   const { title, subtitle } = useNowPlayingText(nowPlaying);
+  const { isLargeText } = useTheme();
   // With large text the Player scrolls, so it can show the whole title.
-  const maxLineCount = useTheme().isLargeText ? undefined : 2;
+  const maxLineCount = isLargeText ? undefined : 2;
   const station = nowPlaying.kind === 'station' ? nowPlaying.station : undefined;
   return (
     <View style={styles.controls}>
       <AccessibleGroup style={styles.texts}>
-        <AppText variant="headline" role="heading" align="center" numberOfLines={maxLineCount}>
+        <AppText
+          variant={isLargeText ? 'title' : 'headline'}
+          role="heading"
+          align="center"
+          numberOfLines={maxLineCount}
+        >
           {title}
         </AppText>
         <AppText

@@ -9,6 +9,7 @@ import { useStore } from 'zustand';
 
 import { useFocusView } from '../../../components/keyboard/useFocusView';
 import { Scrim } from '../../../components/Overlay';
+import { HEADER_HEIGHT } from '../../../components/ScreenHeader';
 import { useServices } from '../../../components/ServicesContext';
 import { SheetHandle } from '../../../components/SheetHandle';
 import { useTranslator } from '../../../components/useTranslator';
@@ -20,10 +21,11 @@ import { QueueHeader } from '../components/QueueHeader';
 const DRAG_ACTIVATION_DISTANCE = 12;
 const CLOSE_DISTANCE = 120;
 const CLOSE_VELOCITY = 800;
+/** From this window height, the Player's header stays in view above the sheet. */
+const MIN_HEIGHT_WITH_VISIBLE_HEADER = 700;
 
 function leaveQueue(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
+  router.back();
 }
 
 /**
@@ -37,6 +39,7 @@ export function QueueScreen(): ReactNode {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const isEmpty = useStore(useServices().playback.store, (state) => state.items.length === 0);
+  const topGap = height >= MIN_HEIGHT_WITH_VISIBLE_HEADER ? HEADER_HEIGHT : spacing.sm;
   const focusView = useFocusView();
   const headerRef = useRef<View>(null);
   const translationY = useSharedValue(height);
@@ -76,7 +79,7 @@ export function QueueScreen(): ReactNode {
   const sheetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: translationY.get() }] }));
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top + spacing.xxl }]}>
+    <View style={[styles.screen, { paddingTop: insets.top + topGap }]}>
       <Scrim onPress={() => closeSheet()} />
       <Animated.View
         role="dialog"

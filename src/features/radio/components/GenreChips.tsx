@@ -3,8 +3,8 @@ import { ScrollView } from 'react-native';
 
 import { Chip } from '../../../components/Chip';
 import { useTranslator } from '../../../components/useTranslator';
-import { formatTag } from '../../../services/radio/formatStationDescription';
 import { createStyles } from '../../../theme/createStyles';
+import { getGenreName } from '../getGenreName';
 
 interface GenreChipsProps {
   tags: readonly string[];
@@ -32,7 +32,7 @@ export const GenreChips = memo(function GenreChips(props: GenreChipsProps): Reac
       {[...orderedTags].map((tag) => (
         <Chip
           key={tag}
-          label={formatTag(tag)}
+          label={getGenreName(tag, translate)}
           isSelected={tag === selectedTag}
           onPress={() => onSelect(tag === selectedTag ? null : tag)}
         />

@@ -6,10 +6,11 @@ import { GradientTile } from '../../../components/GradientTile';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { useLayoutSize } from '../../../components/useLayoutSize';
+import { useTranslator } from '../../../components/useTranslator';
 import { clampNumber } from '../../../lib/clampNumber';
-import { formatTag } from '../../../services/radio/formatStationDescription';
 import { createStyles } from '../../../theme/createStyles';
 import { useTheme } from '../../../theme/useTheme';
+import { getGenreName } from '../getGenreName';
 
 interface GenreTilesProps {
   tags: readonly string[];
@@ -44,6 +45,7 @@ function getGenreIcon(tag: string): IconName {
 export const GenreTiles = memo(function GenreTiles({ tags, onSelect }: GenreTilesProps): ReactNode {
   const styles = useStyles();
   const { isLargeText, textScale } = useTheme();
+  const { translate } = useTranslator();
   const [size, onLayout] = useLayoutSize();
   const fittingCount = size ? Math.floor(size.width / (MIN_TILE_WIDTH * textScale)) : 2;
   const columnCount = clampNumber(fittingCount, 1, MAX_COLUMN_COUNT);
@@ -53,7 +55,7 @@ export const GenreTiles = memo(function GenreTiles({ tags, onSelect }: GenreTile
         <View key={tag} style={[styles.cell, { width: `${Math.floor(1000 / columnCount) / 10}%` }]}>
           <Touchable
             feedback="scale"
-            label={formatTag(tag)}
+            label={getGenreName(tag, translate)}
             style={styles.target}
             onPress={() => onSelect(tag)}
           >
@@ -64,7 +66,7 @@ export const GenreTiles = memo(function GenreTiles({ tags, onSelect }: GenreTile
                 </View>
               )}
               <AppText variant="header" color="onTile">
-                {formatTag(tag)}
+                {getGenreName(tag, translate)}
               </AppText>
             </GradientTile>
           </Touchable>

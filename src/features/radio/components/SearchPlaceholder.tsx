@@ -5,7 +5,7 @@ import { useServices } from '../../../components/ServicesContext';
 import { SkeletonRows } from '../../../components/SkeletonRows';
 import { useTranslator } from '../../../components/useTranslator';
 import type { StationSearchState } from '../../../services/radio/createStationSearch';
-import { formatTag } from '../../../services/radio/formatStationDescription';
+import { getGenreName } from '../getGenreName';
 import { GenreTiles } from './GenreTiles';
 import { GutterView } from './GutterView';
 import { ListHeading } from './ListHeading';
@@ -53,7 +53,7 @@ export function SearchPlaceholder({ state }: { state: StationSearchState }): Rea
         title={translate('radio.noResultsTitle')}
         message={
           tag
-            ? translate('radio.noResultsInGenre', { genre: formatTag(tag) })
+            ? translate('radio.noResultsInGenre', { genre: getGenreName(tag, translate) })
             : translate('radio.noResultsMessage')
         }
         action={

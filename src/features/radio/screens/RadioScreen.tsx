@@ -1,9 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Banner } from '../../../components/Banner';
 import { IconButton } from '../../../components/IconButton';
+import { useFocusView } from '../../../components/keyboard/useFocusView';
 import { Screen } from '../../../components/Screen';
 import { type Segment, SegmentedControl } from '../../../components/SegmentedControl';
 import { useServices } from '../../../components/ServicesContext';
@@ -36,6 +37,15 @@ export function RadioScreen(): ReactNode {
   const storedTab = useSetting('radioTab');
   const [dialog, setDialog] = useState<{ station?: Station }>();
 
+  // Controls that scroll with the rows are remounted by a tab change, which drops their focus.
+  const isTabFocusLost = useRef(false);
+  const focusView = useFocusView();
+  function restoreTabFocus(view: View | null): void {
+    if (!view || !isTabFocusLost.current) return;
+    isTabFocusLost.current = false;
+    requestAnimationFrame(() => focusView({ current: view }));
+  }
+
   const tab = storedTab === 'search' && !isOnline ? 'favourites' : storedTab;
   const openTab = (radioTab: RadioTab): void => void settings.updateSettings({ radioTab });
   const segments = RADIO_TABS.map((value): Segment<RadioTab> => {
@@ -56,7 +66,11 @@ export function RadioScreen(): ReactNode {
         label={translate('navigation.radio')}
         segments={segments}
         value={tab}
-        onChange={openTab}
+        selectedSegmentRef={restoreTabFocus}
+        onChange={(selectedTab) => {
+          isTabFocusLost.current = !areControlsFixed && selectedTab !== tab;
+          openTab(selectedTab);
+        }}
       />
     </View>
   );
