@@ -10,19 +10,19 @@ import { createKeyboardService, type KeyboardService } from './keyboard/createKe
 import { createLibraryService } from './library/createLibraryService';
 import type { LibraryService } from './library/LibraryService';
 import { createNoticeService, type NoticeService } from './notices/createNoticeService';
-import { createPlaylistService } from './playlists/createPlaylistService';
-import type { PlaylistService } from './playlists/PlaylistService';
 import { createPlaybackService } from './playback/createPlaybackService';
 import type { PlaybackService } from './playback/PlaybackService';
+import { createPlaylistService } from './playlists/createPlaylistService';
+import type { PlaylistService } from './playlists/PlaylistService';
 import { createRadioService } from './radio/createRadioService';
 import type { RadioService } from './radio/RadioService';
 import { resolveStreamUrl } from './radio/resolveStreamUrl';
 import { createRingtoneService, type RingtoneService } from './ringtone/createRingtoneService';
 import { createSettingsService, type SettingsService } from './settings/createSettingsService';
-import { createSpectrumService } from './spectrum/createSpectrumService';
-import type { SpectrumService } from './spectrum/SpectrumService';
 import { createSleepTimerService } from './sleep-timer/createSleepTimerService';
 import type { SleepTimerService } from './sleep-timer/SleepTimerService';
+import { createSpectrumService } from './spectrum/createSpectrumService';
+import type { SpectrumService } from './spectrum/SpectrumService';
 import { createStorageService } from './storage/createStorageService';
 import type { StorageService } from './storage/StorageService';
 import { createVolumeService, type VolumeService } from './volume/createVolumeService';
@@ -101,7 +101,15 @@ export function createServices(platform: PlatformAdapters): Services {
   const restoration = restoreServices();
   return {
     restoration,
-    backup: createBackupService({ ...platform, effects, playlists, radio, settings, restoration }),
+    backup: createBackupService({
+      ...platform,
+      effects,
+      library,
+      playlists,
+      radio,
+      settings,
+      restoration,
+    }),
     board,
     effects,
     keyboard: createKeyboardService(platform),

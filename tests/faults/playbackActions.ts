@@ -8,6 +8,8 @@ import {
 } from '../../src/services/playback/testing/startPlayback';
 import { getPlaylist, restartProcess, STATION_NAMES, TITLES } from './playbackWorld';
 
+const MP3_FRAME_HEADER = Uint8Array.of(0xff, 0xfb, 0x90, 0x00);
+
 const pickValue = (values, seed) => values[seed % values.length];
 const pickTrackId = (seed) => getTrackId(pickValue(TITLES, seed));
 const pickTrackIds = (seed) => TITLES.filter((_, index) => seed & (1 << index)).map(getTrackId);
@@ -126,7 +128,7 @@ const SYSTEM_ACTIONS = {
   stallProbe: ({ app }, seed) =>
     app.platform.httpClient.setResponse(
       pickStation(seed).id,
-      seed & 48 ? { body: Uint8Array.of(0xff) } : { failure: 'stall' },
+      seed & 48 ? { body: MP3_FRAME_HEADER } : { failure: 'stall' },
     ),
   failActiveItem: ({ app }) => app.player.interruptActiveItem('error'),
   streamTitle: ({ app }, seed) => app.player.emitStreamTitle(`Song ${seed}`),

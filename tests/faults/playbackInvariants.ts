@@ -1,3 +1,4 @@
+import { isExternalTrackId } from '../../src/services/library/libraryIds';
 import { EXTERNAL_URI } from '../../src/services/playback/testing/startPlayback';
 import { getTrackIds } from '../../src/services/playlists/Playlist';
 import { getPlaylist } from './playbackWorld';
@@ -21,7 +22,7 @@ function expectOutputToMatchPlayer({ app }) {
     const file = app.mediaLibrary.findFileByUri(output.activeUri);
     expect(output).toMatchObject({ isPlaying: true, positionMs: app.playback.getPositionMs() });
     expect(file?.title ?? output.activeUri).toBe(
-      nowPlaying.isExternal ? EXTERNAL_URI : nowPlaying.track.title,
+      isExternalTrackId(nowPlaying.track.id) ? EXTERNAL_URI : nowPlaying.track.title,
     );
   }
 }

@@ -1,4 +1,5 @@
 import { FAKE_PAIRED_DEVICES } from '../../dev/fakes/createFakeBluetoothSerial';
+import { isExternalTrackId } from '../../src/services/library/libraryIds';
 import {
   EXTERNAL_URI,
   getTrackId,
@@ -42,7 +43,7 @@ export async function restartProcess(world) {
   const { model } = world;
   const hasExternalItem = world.app
     .getState()
-    .items.some((item) => item.trackId?.startsWith('external/'));
+    .items.some((item) => item.kind === 'track' && isExternalTrackId(item.trackId));
   await world.app.settle();
   world.app = world.app.startNewProcess();
   await world.app.settle();

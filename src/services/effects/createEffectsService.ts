@@ -109,8 +109,8 @@ export function createEffectsService(dependencies: Dependencies): EffectsService
 
   function undoDeletion(preset: EffectsPreset, index: number): void {
     const { presets } = store.getState();
-    if (presets.length < MAX_PRESET_COUNT)
-      void savePresets(insertPresets(presets, [preset], index));
+    if (presets.length >= MAX_PRESET_COUNT) return;
+    void savePresets(insertPresets(presets, [preset], index));
   }
 
   playback.store.subscribe((state, previous) => {

@@ -22,7 +22,7 @@ interface NowPlayingFields {
 
 /** The one description of the current item that Player, notification, widget and board show. */
 export type NowPlaying =
-  | (NowPlayingFields & { kind: 'track'; track: Track; isExternal: boolean })
+  | (NowPlayingFields & { kind: 'track'; track: Track })
   | (NowPlayingFields & { kind: 'station'; station: Station; streamTitle?: string });
 
 export type PlaybackStatus = 'loading' | 'playing' | 'paused' | 'reconnecting' | 'unreachable';

@@ -74,7 +74,7 @@ export function createPlaybackService(dependencies: PlaybackDependencies): Playb
   }
 
   startTrackRecovery(context, navigator);
-  startStreamRecovery(context);
+  startStreamRecovery(context, commands.play);
   connectPlayerEvents(context, { transport: commands, focus, synchronizer });
   externalFileSource.addFileListener((uri) => void playExternalFile(uri));
 

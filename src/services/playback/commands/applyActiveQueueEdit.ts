@@ -17,8 +17,9 @@ export function applyActiveQueueEdit(session: Session, edit: (queue: Queue) => Q
     const previousQueue = selectActiveQueue(state);
     const hasWrapped =
       currentItem && previousQueue.items.indexOf(currentItem) < previousQueue.currentIndex;
-    if (state.stationQueue || (hasWrapped && state.repeatMode === 'off'))
+    if (state.stationQueue || (hasWrapped && state.repeatMode === 'off')) {
       session.pauseFor('paused');
+    }
     session.loadItem(session.replaceActiveQueue(queue));
   }
 }

@@ -112,3 +112,43 @@ test.each([
 
   expect([app.getState().status, app.getAudibleSource()]).toEqual(['paused', null]);
 });
+
+describe('the unreachable notice', () => {
+  async function startUnreachableStation() {
+    const app = await startPlayback();
+    app.player.setUriFault('http://radio.test/jazz', 'error');
+    await app.playStationNames(['jazz', 'rock']);
+    app.player.setUriFault('http://radio.test/jazz', null);
+    return app;
+  }
+
+  test('has a Retry action that plays the station', async () => {
+    const app = await startUnreachableStation();
+    const { action } = app.getNotice();
+
+    action.onPress();
+    await app.settle();
+
+    expect(action.labelKey).toBe('common.retry');
+    expect(app.getState()).toMatchObject({ status: 'playing', nowPlaying: { title: 'jazz' } });
+  });
+
+  test('is dismissed when another station is selected', async () => {
+    const app = await startUnreachableStation();
+
+    app.playback.skipToNext();
+
+    expect(app.getNotice()).toBeNull();
+  });
+
+  test('retries nothing once another station is current', async () => {
+    const app = await startUnreachableStation();
+    const { action } = app.getNotice();
+    app.playback.skipToNext();
+    app.playback.pause();
+
+    action.onPress();
+
+    expect(app.getState().isPlayIntended).toBe(false);
+  });
+});

@@ -1,3 +1,4 @@
+import type { Notice } from '../../notices/createNoticeService';
 import { createTimer } from '../createTimer';
 import type { PlaybackContext } from '../PlaybackDependencies';
 import { selectIsPlayIntended } from '../session/SessionState';
@@ -8,18 +9,31 @@ const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 15_000;
 
 /** Enforces the connection timeout, and reconnects a station that drops after it has played. */
-export function startStreamRecovery(context: PlaybackContext): void {
+export function startStreamRecovery(context: PlaybackContext, play: () => void): void {
   const { session, scheduler, networkMonitor, notices } = context;
   const connectTimer = createTimer(scheduler);
   const retryTimer = createTimer(scheduler);
   const reconnectTimer = createTimer(scheduler);
   let observedLoadId: number | undefined;
+  /** Set while the station that it reports is current and unreachable. */
+  let unreachableNotice: Notice | undefined;
   let hasPlayed = false;
   let retryCount = 0;
 
   function reportUnreachable(): void {
-    notices.showNotice({ messageKey: 'playback.stationUnreachable', isError: true });
     session.pauseFor('unreachable', { loadState: 'failed', streamTitle: undefined });
+    const notice: Notice = {
+      messageKey: 'playback.stationUnreachable',
+      isError: true,
+      action: {
+        labelKey: 'common.retry',
+        onPress: () => {
+          if (unreachableNotice === notice) play();
+        },
+      },
+    };
+    unreachableNotice = notice;
+    notices.showNotice(notice);
   }
 
   function retryConnection(): void {
@@ -69,6 +83,12 @@ export function startStreamRecovery(context: PlaybackContext): void {
       // Also covers a stream that stalls in mid-play.
       connectTimer.start(CONNECT_TIMEOUT_MS, () => session.updateState({ loadState: 'failed' }));
     }
+  });
+
+  session.addListener(() => {
+    if (!unreachableNotice || session.getState().pauseReason === 'unreachable') return;
+    notices.dismissNotice(unreachableNotice);
+    unreachableNotice = undefined;
   });
 
   networkMonitor.addStateListener(({ isOnline }) => {

@@ -1,5 +1,4 @@
 import { getDisplayTitle } from '../../library/getDisplayTitle';
-import { isExternalTrackId } from '../../library/libraryIds';
 import type { PlaybackContext } from '../PlaybackDependencies';
 import type { NowPlaying } from '../PlaybackService';
 import type { QueueItem } from '../queue/Queue';
@@ -30,6 +29,5 @@ export function describeItem(context: PlaybackContext, item: QueueItem): NowPlay
     album: track.album,
     durationMs: item === selectCurrentItem(state) ? session.getDurationMs() : track.durationMs,
     isMissing: track.isMissing,
-    isExternal: isExternalTrackId(track.id),
   };
 }
