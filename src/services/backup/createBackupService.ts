@@ -1,7 +1,9 @@
 import type { FileStore } from '../../platform/FileStore';
 import type { Scheduler } from '../../platform/Scheduler';
 import type { EffectsService } from '../effects/EffectsService';
+import type { LibraryService } from '../library/LibraryService';
 import { pickTextFile, type TextFileError } from '../playlists/pickTextFile';
+import { findLimitError } from '../playlists/Playlist';
 import type { PlaylistService } from '../playlists/PlaylistService';
 import type { RadioService } from '../radio/RadioService';
 import type { SettingsService } from '../settings/createSettingsService';
@@ -13,6 +15,7 @@ import {
   MAX_BACKUP_FILE_MB,
   parseBackup,
 } from './backupFile';
+import { remapDirectorySettings } from './remapDirectorySettings';
 
 export type BackupFileFailure = BackupParseFailure | { error: TextFileError };
 
@@ -34,6 +37,7 @@ export interface BackupService {
 interface Dependencies {
   effects: EffectsService;
   fileStore: FileStore;
+  library: LibraryService;
   playlists: PlaylistService;
   radio: RadioService;
   scheduler: Scheduler;
@@ -60,7 +64,8 @@ function formatFileName(date: Date): string {
 }
 
 export function createBackupService(dependencies: Dependencies): BackupService {
-  const { effects, fileStore, playlists, radio, restoration, scheduler, settings } = dependencies;
+  const { effects, fileStore, library, playlists, radio, restoration, scheduler, settings } =
+    dependencies;
 
   function areRecordsAvailable(): boolean {
     return (
@@ -109,6 +114,8 @@ export function createBackupService(dependencies: Dependencies): BackupService {
     async restoreBackup(backup) {
       await restoration;
       if (!areRecordsAvailable()) return 'unavailable';
+      if (findLimitError(backup.playlists.map(({ trackIds }) => trackIds.length)))
+        return 'overLimit';
       const resolvedPlaylists = await playlists.resolveBackupData(backup.playlists);
 
       // No `await` separates the checks and the merges, so the four records share one write.
@@ -117,11 +124,14 @@ export function createBackupService(dependencies: Dependencies): BackupService {
         radio.canMergeBackupData(backup.stations);
       const presetsSaved = isWithinLimits && mergePresets(backup.presets);
       if (!presetsSaved) return 'overLimit';
+      const restoredSettings = remapDirectorySettings(backup.settings, library.store.getState());
       const results = await Promise.all([
         playlists.mergeBackupData(resolvedPlaylists),
         radio.mergeBackupData(backup.stations),
         presetsSaved,
-        settings.updateSettings(mergeSettings(settings.store.getState().settings, backup.settings)),
+        settings.updateSettings(
+          mergeSettings(settings.store.getState().settings, restoredSettings),
+        ),
       ]);
       return results.every(Boolean) ? 'restored' : 'writeFailed';
     },
