@@ -76,6 +76,14 @@ describe('without a cache', () => {
     expect([getStatus().error, findJazzNames()]).toEqual(['failed', []]);
   });
 
+  test('a body of unknown length fails as soon as it passes the limit', async () => {
+    const body = [formatJazzDirectory('A'), new Uint8Array(MAX_DIRECTORY_BYTE_COUNT)];
+    setReply({ body, isEndless: true });
+    await directory.loadStations();
+    expect(getStatus().error).toBe('failed');
+    expect(dependencies.httpClient.getOpenConnectionCount()).toBe(0);
+  });
+
   test('a failing cache write leaves the stations searchable without an error', async () => {
     setReply({ body: formatJazzDirectory('A') });
     dependencies.fileStore.setWritesFailing(true);
