@@ -1,4 +1,5 @@
 export const EXTERNAL_VOLUME_ID = 'external';
+const EXTERNAL_ID_PREFIX = `${EXTERNAL_VOLUME_ID}/`;
 
 /** Joins two parts of a path or id, either of which may be empty. */
 export function joinPath(parentPath: string, childPath: string): string {
@@ -23,7 +24,7 @@ export function parseLibraryId(id: string): { volumeId: string; relativePath: st
 
 /** An external track's grant ends with the process, so its id must not be restored or listed. */
 export function isExternalTrackId(trackId: string): boolean {
-  return trackId.startsWith(`${EXTERNAL_VOLUME_ID}/`);
+  return trackId.startsWith(EXTERNAL_ID_PREFIX);
 }
 
 /** The path under which the device's primary user sees the file. */

@@ -78,11 +78,12 @@ export function createPlaylistService(dependencies: Dependencies): PlaylistServi
   function removeMatchingItems(playlistId: string, isMatch: (item: PlaylistItem) => boolean): void {
     const playlist = getPlaylist(playlistId);
     if (!playlist) return;
-    const removedItems = new Set(playlist.items.filter(isMatch));
-    const count = removedItems.size;
+    const keptItems: PlaylistItem[] = [];
+    const removedItems: PlaylistItem[] = [];
+    for (const item of playlist.items) (isMatch(item) ? removedItems : keptItems).push(item);
+    const count = removedItems.length;
     if (count === 0) return;
-    const keptItems = playlist.items.filter((item) => !removedItems.has(item));
-    lastRemovedItems = [...removedItems];
+    lastRemovedItems = removedItems;
     revisePlaylist(playlist, { items: keptItems });
 
     const undoRemoval = (): void => {

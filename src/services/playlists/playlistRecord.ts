@@ -48,8 +48,11 @@ export function encodePlaylist(playlist: Playlist): StoredPlaylist {
   const fileNames: string[] = [];
   for (const { trackId } of items) {
     const prefix = trackId.slice(0, trackId.lastIndexOf('/') + 1);
-    const index = indexByPrefix.get(prefix) ?? indexByPrefix.size;
-    indexByPrefix.set(prefix, index);
+    let index = indexByPrefix.get(prefix);
+    if (index === undefined) {
+      index = indexByPrefix.size;
+      indexByPrefix.set(prefix, index);
+    }
     prefixIndexes.push(index);
     fileNames.push(trackId.slice(prefix.length));
   }
