@@ -14,7 +14,7 @@ async function findAxeViolations() {
 function findSmallTargets() {
   const MIN_SIZE = 47.5;
   return [...document.querySelectorAll('[tabindex="0"][aria-label], input')]
-    .filter((control) => control.checkVisibility())
+    .filter((control) => control.checkVisibility({ visibilityProperty: true }))
     .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < MIN_SIZE)
     .map((control) => `target under 48 dp: ${control.ariaLabel}`);
 }

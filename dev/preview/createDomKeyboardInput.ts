@@ -94,7 +94,8 @@ function formatKeyCombination(event: KeyboardEvent): string {
 function listTabbables(container: HTMLElement): HTMLElement[] {
   return [...container.querySelectorAll<HTMLElement>(TABBABLE_SELECTOR)].filter(
     (element) =>
-      element.checkVisibility() && !element.closest('[inert], [aria-hidden="true"], :disabled'),
+      element.checkVisibility({ visibilityProperty: true }) &&
+      !element.closest('[inert], [aria-hidden="true"], :disabled'),
   );
 }
 

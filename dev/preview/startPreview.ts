@@ -3,6 +3,7 @@ import { DEFAULT_SETTINGS } from '../../src/services/settings/Settings';
 import { getRecordKey } from '../../src/services/storage/loadRecord';
 import { createPreviewPlatform } from './createPreviewPlatform';
 import { emulateTouchMode } from './emulateTouchMode';
+import { keepHiddenScreenLayout } from './keepHiddenScreenLayout';
 import type { Preview, Scenario } from './Scenario';
 import { SCENARIOS } from './scenarios';
 
@@ -25,6 +26,7 @@ export function startPreview(query: URLSearchParams): Services {
   const settings = { ...DEFAULT_SETTINGS, ...JSON.parse(query.get('settings') ?? '{}') };
 
   emulateTouchMode();
+  keepHiddenScreenLayout();
   const platform = createPreviewPlatform();
   const settingsRecord = JSON.stringify({ formatVersion: 1, data: settings });
   platform.keyValueStore.values.set(getRecordKey('settings'), settingsRecord);

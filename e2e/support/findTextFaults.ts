@@ -53,7 +53,8 @@ export function findTextFaults(): string[] {
     const text = node.textContent.trim();
     const isIconGlyph = /^\p{Private_Use}$/u.test(text);
     const isShown =
-      element.checkVisibility({ opacityProperty: true }) && !element.closest('[inert]');
+      element.checkVisibility({ opacityProperty: true, visibilityProperty: true }) &&
+      !element.closest('[inert]');
     if (text === '' || isIconGlyph || !isShown) continue;
     if (isTruncated(element)) {
       const isInLabel = element.closest('[tabindex][aria-label]')?.ariaLabel.includes(text);

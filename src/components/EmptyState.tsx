@@ -7,6 +7,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { useAnnouncement } from './useAnnouncement';
+import { useIsShortWindow } from './useIsShortWindow';
 
 export interface EmptyStateProps {
   icon: IconName;
@@ -23,10 +24,11 @@ export function EmptyState(props: EmptyStateProps): ReactNode {
   const { icon, title, message, isError, action, children } = props;
   const styles = useStyles();
   const { iconSize, isLargeText } = useTheme();
+  const hasTile = !useIsShortWindow() && !isLargeText;
   useAnnouncement(isError ? title : undefined);
   return (
     <View style={styles.container}>
-      {!isLargeText && (
+      {hasTile && (
         <View style={[styles.tile, isError && styles.errorTile]}>
           <Icon name={icon} size={iconSize.emptyState} color={isError ? 'error' : 'accent'} />
         </View>

@@ -1,8 +1,9 @@
 import { usePathname } from 'expo-router';
 import { type ReactNode, useContext, useMemo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsShortWindow } from '../../../components/useIsShortWindow';
 import { useSetting } from '../../../components/useSetting';
 import { createStyles } from '../../../theme/createStyles';
 import { MiniPlayer } from '../../player/components/MiniPlayer';
@@ -15,6 +16,8 @@ import { SetBottomBarHeightContext } from './SetBottomBarHeightContext';
 import { TabBar } from './TabBar';
 import type { TabSelectorProps } from './TabButton';
 
+const MIN_WIDTH_WITH_RAIL = 600;
+
 /** Arranges the bars around the screens. `children` keep their position, so a resize keeps state. */
 export function AppShell(props: TabSelectorProps & { children: ReactNode }): ReactNode {
   const { children, ...tabProps } = props;
@@ -22,6 +25,9 @@ export function AppShell(props: TabSelectorProps & { children: ReactNode }): Rea
   const insets = useSafeAreaInsets();
   const setBottomBarHeight = useContext(SetBottomBarHeightContext);
   const isWide = useIsWideWindow();
+  const { width } = useWindowDimensions();
+  const isShortLandscape = useIsShortWindow() && width >= MIN_WIDTH_WITH_RAIL;
+  const hasRail = isWide || isShortLandscape;
   const isTyping = useIsSoftKeyboardVisible();
   const isControlsBottom = useSetting('controlsBottom');
   const nowPlaying = usePlayback('nowPlaying');
@@ -38,7 +44,7 @@ export function AppShell(props: TabSelectorProps & { children: ReactNode }): Rea
   return (
     <View style={styles.window}>
       <View style={styles.columns}>
-        {isWide && <NavigationRail {...tabProps} />}
+        {hasRail && <NavigationRail {...tabProps} />}
         <View style={styles.content}>
           {isMiniPlayerOnTop && (
             <View style={{ paddingTop: insets.top }}>
@@ -58,7 +64,7 @@ export function AppShell(props: TabSelectorProps & { children: ReactNode }): Rea
         onLayout={(event) => setBottomBarHeight(event.nativeEvent.layout.height)}
       >
         {hasMiniPlayer && isControlsBottom && <MiniPlayer nowPlaying={nowPlaying} />}
-        {!isWide && !isTyping && <TabBar {...tabProps} />}
+        {!hasRail && !isTyping && <TabBar {...tabProps} />}
       </View>
     </View>
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsShortWindow } from '../../../components/useIsShortWindow';
 import { useTranslator } from '../../../components/useTranslator';
 import { createStyles } from '../../../theme/createStyles';
 import { useTheme } from '../../../theme/useTheme';
@@ -12,9 +13,14 @@ export function NavigationRail(props: TabSelectorProps): ReactNode {
   const styles = useStyles();
   const { translate } = useTranslator();
   const { isLargeText } = useTheme();
+  const isShortWindow = useIsShortWindow();
   return (
     <ScrollView style={[styles.rail, { marginTop: useSafeAreaInsets().top }]}>
-      <View role="tablist" aria-label={translate('navigation.tabs')} style={styles.tabs}>
+      <View
+        role="tablist"
+        aria-label={translate('navigation.tabs')}
+        style={[styles.tabs, !isShortWindow && styles.spacedTabs]}
+      >
         {TAB_NAMES.map((tabName) => (
           <TabButton key={tabName} tabName={tabName} isLabelVisible={!isLargeText} {...props} />
         ))}
@@ -31,5 +37,6 @@ const useStyles = createStyles(({ cardBorder, spacing }) => ({
     borderRightWidth: cardBorder.borderWidth,
     borderColor: cardBorder.borderColor,
   },
-  tabs: { gap: spacing.md, paddingHorizontal: spacing.sm, paddingVertical: spacing.xl },
+  tabs: { paddingHorizontal: spacing.sm },
+  spacedTabs: { gap: spacing.md, paddingVertical: spacing.xl },
 }));

@@ -11,6 +11,7 @@ import { useTranslator } from '../../../components/useTranslator';
 import type { Notice } from '../../../services/notices/createNoticeService';
 import { createStyles } from '../../../theme/createStyles';
 import { useTheme } from '../../../theme/useTheme';
+import { useIsWideWindow } from '../hooks/useIsWideWindow';
 
 const MESSAGE_TIMEOUT_MS = 4000;
 const ACTION_OR_ERROR_TIMEOUT_MS = 8000;
@@ -83,9 +84,10 @@ function Snackbar({ notice }: { notice: Notice }): ReactNode {
 export function NoticeSnackbar({ bottomOffset }: { bottomOffset: number }): ReactNode {
   const styles = useStyles();
   const notice = useStore(useServices().notices.store, (state) => state.notice);
+  const isWide = useIsWideWindow();
   if (!notice) return null;
   return (
-    <View style={[styles.layer, { bottom: bottomOffset }]}>
+    <View style={[styles.layer, isWide && styles.besidePlayerPane, { bottom: bottomOffset }]}>
       <Snackbar notice={notice} />
     </View>
   );
@@ -100,6 +102,7 @@ const useStyles = createStyles(({ colors, isLargeText, radius, spacing, touchTar
     padding: spacing.md,
     pointerEvents: 'box-none',
   },
+  besidePlayerPane: { right: '38%' },
   snackbar: {
     width: '100%',
     maxWidth: 480,

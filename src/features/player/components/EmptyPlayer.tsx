@@ -7,6 +7,7 @@ import { Button, type ButtonProps } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { GradientTile } from '../../../components/GradientTile';
 import { useServices } from '../../../components/ServicesContext';
+import { useIsShortWindow } from '../../../components/useIsShortWindow';
 import { useTranslator } from '../../../components/useTranslator';
 import type { TranslationKey } from '../../../i18n/TranslationKey';
 import type { LibraryState } from '../../../services/library/LibraryService';
@@ -43,6 +44,7 @@ export function EmptyPlayer(): ReactNode {
   const { translate } = useTranslator();
   const status = useStore(library.store, selectLibraryStatus);
   const openTab = useOpenTab();
+  const hasTile = !useIsShortWindow() && !isLargeText;
   const tileSize = Math.min(MAX_TILE_SIZE, useWindowDimensions().height * TILE_HEIGHT_RATIO);
   const [titleKey, messageKey] = TEXT_KEYS[status];
 
@@ -65,7 +67,7 @@ export function EmptyPlayer(): ReactNode {
 
   return (
     <View style={styles.container}>
-      {!isLargeText && (
+      {hasTile && (
         <GradientTile
           seedText=""
           icon="musical-notes"

@@ -37,7 +37,7 @@ export function NowPlayingLayout(props: NowPlayingLayoutProps): ReactNode {
     </View>
   );
   const controls = (
-    <View key="controls" style={hasTwoColumns && styles.controlsColumn}>
+    <View key="controls" style={hasTwoColumns ? styles.controlsColumn : styles.controls}>
       <PlayerControls nowPlaying={nowPlaying} />
     </View>
   );
@@ -53,6 +53,7 @@ const useStyles = createStyles(({ spacing }) => ({
   columns: { flexDirection: 'row' },
   visuals: { flexGrow: 1 },
   visualsColumn: { flex: 2 },
+  controls: { paddingVertical: spacing.sm },
   controlsColumn: { flex: 3, justifyContent: 'center' },
   analyzer: { width: '74%', maxWidth: 400, alignSelf: 'center', marginVertical: spacing.xs },
 }));

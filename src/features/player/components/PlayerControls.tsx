@@ -71,7 +71,6 @@ const useStyles = createStyles(({ spacing }) => ({
     maxWidth: 520,
     alignSelf: 'center',
     paddingHorizontal: spacing.playerGutter,
-    paddingVertical: spacing.sm,
   },
   texts: { gap: 2 },
   shortcuts: { marginHorizontal: -spacing.md },

@@ -11,14 +11,14 @@ import { FavouriteButton } from '../../radio/components/FavouriteButton';
 import { RepeatButton, ReturnToMusicButton, ShuffleButton } from './ModeButtons';
 import { PlayPauseButton } from './PlayPauseButton';
 
-const SHORT_WINDOW_HEIGHT = 700;
+const MIN_HEIGHT_WITH_LARGE_BUTTON = 700;
 
 export function TransportControls({ station }: { station?: Station }): ReactNode {
   const styles = useStyles();
   const { iconSize } = useTheme();
   const { playback } = useServices();
   const { translate } = useTranslator();
-  const playButtonSize = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 60 : 68;
+  const playButtonSize = useWindowDimensions().height < MIN_HEIGHT_WITH_LARGE_BUTTON ? 60 : 68;
   return (
     <View style={styles.row}>
       {station ? <FavouriteButton station={station} /> : <ShuffleButton />}
