@@ -8,11 +8,11 @@ import { removeExtension } from '../library/fileNames';
 import { getAbsolutePath, getBaseName, getParentPath } from '../library/libraryIds';
 import type { LibraryService } from '../library/LibraryService';
 import type { NoticeService } from '../notices/createNoticeService';
-import { createPathMatcher, type PathMatcher } from './createPathMatcher';
+import { createPathMatcher, getFileNameKey, type PathMatcher } from './createPathMatcher';
 import type { PlaylistRepository } from './createPlaylistRepository';
 import { forEachInSlices } from './forEachInSlices';
 import { formatM3u, formatM3uFileName, type M3uEntry, parseM3uName } from './formatM3u';
-import { matchPlaylistEntry, type UnmatchedReason } from './matchPlaylistEntry';
+import { listEntryPaths, matchPlaylistEntry, type UnmatchedReason } from './matchPlaylistEntry';
 import { pickTextFile, type TextFileError } from './pickTextFile';
 import { getTrackIds, MAX_PLAYLIST_ITEM_COUNT, type Playlist } from './Playlist';
 import type { PlaylistError, PlaylistResult } from './PlaylistService';
@@ -68,11 +68,17 @@ export function createM3uCommands(dependencies: Dependencies): M3uCommands {
   const importStore = createStore<ImportState>(() => ({ isImporting: false, result: null }));
 
   /** Includes missing playlist items, so that an export imports again unchanged. */
-  async function buildMatcher(): Promise<PathMatcher> {
+  async function buildMatcher(entryUris: readonly string[]): Promise<PathMatcher> {
+    const fileNameKeys = new Set<string>();
+    await forEachInSlices(entryUris, scheduler, (entryUri) => {
+      for (const path of listEntryPaths(entryUri)) fileNameKeys.add(getFileNameKey(path));
+    });
     const matcher = createPathMatcher();
     const knownIds = library.store.getState().catalog.getKnownTrackIds();
     const trackIds = knownIds.concat(repository.getPlaylists().flatMap(getTrackIds));
-    await forEachInSlices(trackIds, scheduler, (id) => matcher.addTrack(id, getAbsolutePath(id)));
+    await forEachInSlices(trackIds, scheduler, (id) => {
+      if (fileNameKeys.has(getFileNameKey(id))) matcher.addTrack(id, getAbsolutePath(id));
+    });
     return matcher;
   }
 
@@ -87,7 +93,7 @@ export function createM3uCommands(dependencies: Dependencies): M3uCommands {
     if (entryCount === 0) return { error: 'noEntries' };
     if (entryCount > MAX_PLAYLIST_ITEM_COUNT) return { error: 'playlistFull' };
 
-    const matcher = await buildMatcher();
+    const matcher = await buildMatcher(entryUris);
     const trackIds: string[] = [];
     const unmatchedEntries: UnmatchedEntry[] = [];
     await forEachInSlices(entryUris, scheduler, (entryUri) => {

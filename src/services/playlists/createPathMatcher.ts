@@ -1,3 +1,5 @@
+import { getBaseName } from '../library/libraryIds';
+
 export interface PathMatch {
   /** Up to two of the tracks that share the longest suffix; none when no file name matches. */
   trackIds: string[];
@@ -32,6 +34,11 @@ const MAX_RETURNED_COUNT = 2;
 
 function foldSegment(segment: string): string {
   return (NON_ASCII.test(segment) ? segment.normalize('NFC') : segment).toLowerCase();
+}
+
+/** Equal for any two paths that can match, so that a caller can skip the other tracks. */
+export function getFileNameKey(path: string): string {
+  return foldSegment(getBaseName(path));
 }
 
 function insertCandidate(children: Map<string, SuffixNode>, { trackId, prefix }: Candidate): void {

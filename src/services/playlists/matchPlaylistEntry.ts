@@ -33,8 +33,13 @@ function resolvePath(path: string, baseDirectory: string): string {
   return `/${segments.join('/')}`;
 }
 
-/** The paths that `entry` can stand for, the most likely first. */
-function listEntryPaths(entry: string): string[] {
+function removeQuotes(entryUri: string): string {
+  return entryUri.replace(/^"(.*)"$/s, '$1');
+}
+
+/** The paths that `entryUri` can stand for, the most likely first. */
+export function listEntryPaths(entryUri: string): string[] {
+  const entry = removeQuotes(entryUri);
   const path = entry.replace(LOCAL_URL_PREFIX, '').replaceAll('\\', '/');
   const decodedPath = decodePercentEscapes(path);
   if (decodedPath === path) return [path];
@@ -48,10 +53,10 @@ export function matchPlaylistEntry(
   entryUri: string,
   baseDirectory: string,
 ): EntryMatch {
-  const entry = entryUri.replace(/^"(.*)"$/s, '$1');
+  const entry = removeQuotes(entryUri);
   if (URL_PREFIX.test(entry) && !LOCAL_URL_PREFIX.test(entry)) return { reason: 'stream' };
 
-  const paths = listEntryPaths(entry);
+  const paths = listEntryPaths(entryUri);
   const [best] = paths
     .map((path) => matcher.matchPath(resolvePath(path, baseDirectory)))
     .sort((first, second) => second.segmentCount - first.segmentCount);
