@@ -31,6 +31,7 @@ jest.mock('expo/src/winter/fetch/ExpoFetchModule', () => {
 
 const { ExpoFetchModule } = jest.requireMock('expo/src/winter/fetch/ExpoFetchModule');
 const REQUEST_URL = 'http://example.test/list';
+const MPEG_FRAME_HEADER = Uint8Array.of(0xff, 0xfb, 0x90, 0x00);
 let controller;
 
 const sendRequest = () => createAndroidHttpClient().sendGetRequest(REQUEST_URL, controller.signal);
@@ -78,7 +79,7 @@ test('aborting cancels the native request and rejects the pending read', async (
 
 test('a playlist with a BOM and a relative entry resolves through the globals of Expo', async () => {
   const playlist = new TextEncoder().encode('\uFEFF[playlist]\r\nFile1=../é live\r\n');
-  ExpoFetchModule.completedBodies.push(playlist, Uint8Array.of(0xff, 0xfb));
+  ExpoFetchModule.completedBodies.push(playlist, MPEG_FRAME_HEADER);
   const stream = await resolveStreamUrl(createAndroidHttpClient(), REQUEST_URL, controller.signal);
   expect(stream.url).toBe('http://mirror.test/%C3%A9%20live');
 });
