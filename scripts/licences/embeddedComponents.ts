@@ -25,6 +25,7 @@ const ROWS: [name: string, licenceId: string, copyrightHolder: string][] = [
   ['OkHttp and Okio', 'Apache-2.0', 'Square, Inc.'],
   ['SoLoader', 'Apache-2.0', 'Meta Platforms, Inc. and affiliates'],
   ['Timber', 'Apache-2.0', 'Jake Wharton'],
+  ['zstd-kmp', 'Apache-2.0', 'Square, Inc.'],
   // C++ libraries inside react-native and react-native-audio-api
   ['concurrentqueue', 'BSD-2-Clause', 'Cameron Desrochers'],
   ['double-conversion', 'BSD-3-Clause', 'the V8 project authors'],
