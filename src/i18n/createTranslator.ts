@@ -21,9 +21,14 @@ const PLURAL_RULES: Record<Language, (count: number) => string> = {
 
 const PLACEHOLDER_PATTERN = /%\{(\w+)\}/g;
 
-export function createTranslator(language: Language, uses24HourClock: () => boolean): Translator {
+/** `localeTag` may add the region, which decides the form of numbers and dates. */
+export function createTranslator(
+  language: Language,
+  uses24HourClock: () => boolean,
+  localeTag: string = language,
+): Translator {
   const i18n = new I18n({ [language]: loadLocale(language) }, { locale: language });
-  const numberFormat = new Intl.NumberFormat(language);
+  const numberFormat = new Intl.NumberFormat(localeTag);
 
   i18n.pluralization.register(language, (_, count) => [PLURAL_RULES[language](count), 'other']);
   // One pass, so that a placeholder inside a user's text is never expanded.
@@ -62,15 +67,15 @@ export function createTranslator(language: Language, uses24HourClock: () => bool
     formatDuration,
     formatSpokenDuration,
     formatNumber: (value, options) =>
-      (options ? new Intl.NumberFormat(language, options) : numberFormat).format(value),
+      (options ? new Intl.NumberFormat(localeTag, options) : numberFormat).format(value),
     formatTimeOfDay: (timeMs) =>
-      new Intl.DateTimeFormat(language, {
+      new Intl.DateTimeFormat(localeTag, {
         hour: 'numeric',
         minute: '2-digit',
         hourCycle: uses24HourClock() ? 'h23' : 'h12',
       }).format(timeMs),
     formatDate: (timeMs) =>
-      new Intl.DateTimeFormat(language, { year: 'numeric', month: 'long', day: 'numeric' }).format(
+      new Intl.DateTimeFormat(localeTag, { year: 'numeric', month: 'long', day: 'numeric' }).format(
         timeMs,
       ),
   };

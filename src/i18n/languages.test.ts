@@ -1,4 +1,4 @@
-import { resolveLanguage } from './languages';
+import { resolveLanguage, resolveLocaleTag } from './languages';
 
 test.each([
   [['de-AT'], 'de'],
@@ -9,4 +9,12 @@ test.each([
   [[], 'en'],
 ])('resolveLanguage(%j) is %s', (languageTags, expected) => {
   expect(resolveLanguage(languageTags)).toBe(expected);
+});
+
+test.each([
+  ['en', ['de-DE', 'en-GB'], 'en-GB'],
+  ['en', ['en-US-u-mu-celsius'], 'en-US'],
+  ['uk', ['en-GB'], 'uk'],
+])('resolveLocaleTag(%s, %j) is %s', (language, languageTags, expected) => {
+  expect(resolveLocaleTag(language, languageTags)).toBe(expected);
 });

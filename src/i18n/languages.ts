@@ -18,6 +18,12 @@ function getPrimarySubtag(languageTag: string): string | undefined {
   return languageTag.toLowerCase().split('-')[0];
 }
 
+/** Returns the first of `languageTags` that is in `language`, without its extensions. */
+export function resolveLocaleTag(language: Language, languageTags: readonly string[]): string {
+  const match = languageTags.find((tag) => getPrimarySubtag(tag) === getPrimarySubtag(language));
+  return match?.split(/-[a-z]-/i)[0] ?? language;
+}
+
 /** Returns the first supported language in `languageTags`, matched by primary subtag, or English. */
 export function resolveLanguage(languageTags: readonly string[]): Language {
   for (const languageTag of languageTags) {

@@ -1,4 +1,4 @@
 export {
-  TabStackLayout as default,
+  DirectoryStackLayout as default,
   tabStackSettings as unstable_settings,
-} from '../../../src/features/navigation/screens/TabStackLayout';
+} from '../../../src/features/navigation/screens/DirectoryStackLayout';

@@ -34,7 +34,7 @@ export interface FastScrollerProps<Item> {
 /** A thumb that slides in while the list scrolls, and drags through the whole list. */
 export function FastScroller<Item>(props: FastScrollerProps<Item>): ReactNode {
   const { items, getScrollLabel, viewport, scrollToOffset } = props;
-  const { scrollOffset, height, contentHeight, topOverlayHeight, bottomInset } = viewport;
+  const { scrollOffset, height, contentHeight } = viewport;
   const styles = useStyles();
   const { iconSize, durationMs } = useTheme();
   const { formatNumber } = useTranslator();
@@ -45,9 +45,7 @@ export function FastScroller<Item>(props: FastScrollerProps<Item>): ReactNode {
   const [labelProgress, setLabelProgress] = useState<number | null>(null);
 
   const maxOffset = useDerivedValue(() => Math.max(1, contentHeight.get() - height.get()));
-  const trackLength = useDerivedValue(() =>
-    Math.max(1, height.get() - topOverlayHeight - bottomInset - THUMB_SIZE),
-  );
+  const trackLength = useDerivedValue(() => Math.max(1, height.get() - THUMB_SIZE));
   const progress = useDerivedValue(
     () => dragProgress.get() ?? clampNumber(scrollOffset.get() / maxOffset.get(), 0, 1),
   );
@@ -98,7 +96,7 @@ export function FastScroller<Item>(props: FastScrollerProps<Item>): ReactNode {
   const positionStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: (1 - visibility.get()) * THUMB_SIZE },
-      { translateY: topOverlayHeight + progress.get() * trackLength.get() },
+      { translateY: progress.get() * trackLength.get() },
     ],
   }));
 

@@ -19,10 +19,6 @@ export interface ListProps<Item> {
   footer?: ReactElement;
   /** Shown below the header when there are no items. */
   empty?: ReactElement;
-  /** Padding below the last row, for the bars that cover the bottom of the list. */
-  bottomInset?: number;
-  /** Height of a bar that covers the top of the list. It adds no padding. */
-  topOverlayHeight?: number;
   /** Receives the scroll offset on the UI thread. */
   scrollOffset?: SharedValue<number>;
   /** Text beside the fast scroller while it is dragged. The default is the row number. */

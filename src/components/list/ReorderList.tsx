@@ -170,12 +170,11 @@ function ReorderListInstance<Item>({ ref, ...props }: ReorderListProps<Item>): R
         }
         ListFooterComponent={props.footer}
         ListEmptyComponent={props.empty}
-        contentContainerStyle={{ flexGrow: 1, paddingBottom: viewport.bottomInset }}
+        contentContainerStyle={{ flexGrow: 1 }}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={!hasFastScroller(items.length)}
         panGesture={panGesture}
         cellAnimations={OPAQUE_DRAGGED_CELL}
-        autoscrollThresholdOffset={{ start: viewport.topOverlayHeight, end: viewport.bottomInset }}
         shouldUpdateActiveItem
         onDragStart={handleDragStartOrEnd}
         onDragEnd={handleDragStartOrEnd}

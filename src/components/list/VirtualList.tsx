@@ -14,7 +14,6 @@ export interface VirtualListProps<Item> extends ListProps<Item> {
   getItemType?: (item: Item) => string;
   /** False for an item without a control, such as a section heading. */
   isItemFocusable?: (item: Item) => boolean;
-  columnCount?: number;
 }
 
 // createAnimatedComponent erases the type parameter.
@@ -81,11 +80,10 @@ export function VirtualList<Item>({ ref, ...props }: VirtualListProps<Item>): Re
         keyExtractor={getItemKey}
         renderItem={renderCell}
         getItemType={props.getItemType}
-        numColumns={props.columnCount}
         ListHeaderComponent={props.header}
         ListFooterComponent={props.footer}
         ListEmptyComponent={props.empty}
-        contentContainerStyle={{ flexGrow: 1, paddingBottom: viewport.bottomInset }}
+        contentContainerStyle={{ flexGrow: 1 }}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -31,8 +31,8 @@ export function useListController<Item>(options: ControllerOptions<Item>): ListC
     getKey: (index) => (index in items ? getItemKey(items[index] as Item) : undefined),
     isFocusable: (index) => isItemFocusable?.(items[index] as Item) ?? true,
     getVisibleBounds: () => ({
-      y: viewport.scrollOffset.get() + viewport.topOverlayHeight,
-      height: viewport.height.get() - viewport.topOverlayHeight - viewport.bottomInset,
+      y: viewport.scrollOffset.get(),
+      height: viewport.height.get(),
     }),
     leaveList() {
       if (containerRef.current) keyboard.focusViewAfter(containerRef.current);

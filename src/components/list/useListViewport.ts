@@ -13,19 +13,13 @@ export interface ListViewport {
   scrollOffset: SharedValue<number>;
   height: SharedValue<number>;
   contentHeight: SharedValue<number>;
-  topOverlayHeight: number;
-  bottomInset: number;
   handleLayout: (event: LayoutChangeEvent) => void;
   handleContentSizeChange: (width: number, height: number) => void;
 }
 
-type ViewportProps = Pick<ListProps<never>, 'scrollOffset' | 'topOverlayHeight' | 'bottomInset'>;
+type ViewportProps = Pick<ListProps<never>, 'scrollOffset'>;
 
-export function useListViewport({
-  scrollOffset: externalScrollOffset,
-  topOverlayHeight = 0,
-  bottomInset = 0,
-}: ViewportProps): {
+export function useListViewport({ scrollOffset: externalScrollOffset }: ViewportProps): {
   viewport: ListViewport;
   scrollHandler: ReturnType<typeof useAnimatedScrollHandler>;
 } {
@@ -45,12 +39,10 @@ export function useListViewport({
       scrollOffset,
       height,
       contentHeight,
-      topOverlayHeight,
-      bottomInset,
       handleLayout: (event) => height.set(event.nativeEvent.layout.height),
       handleContentSizeChange: (_width, newHeight) => contentHeight.set(newHeight),
     }),
-    [scrollOffset, height, contentHeight, topOverlayHeight, bottomInset],
+    [scrollOffset, height, contentHeight],
   );
   return { viewport, scrollHandler };
 }

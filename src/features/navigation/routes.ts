@@ -1,21 +1,12 @@
 import { router } from 'expo-router';
 
-import { encodeRouteParam } from '../../lib/routeParam';
-
 /** The route names of the tabs, in display order. */
 export const TAB_NAMES = ['(player)', 'directories', 'playlists', 'radio', 'settings'] as const;
 
 export type TabName = (typeof TAB_NAMES)[number];
 
-export function openDirectory(directoryId: string): void {
-  router.push(
-    { pathname: '/directories/browse', params: { id: encodeRouteParam(directoryId) } },
-    { withAnchor: true },
-  );
-}
-
 export function openPlaylist(playlistId: string): void {
-  router.push(`/playlists/${playlistId}`, { withAnchor: true });
+  router.navigate(`/playlists/${playlistId}`, { withAnchor: true });
 }
 
 export function openQueue(): void {

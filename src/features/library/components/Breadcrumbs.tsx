@@ -7,13 +7,14 @@ import { Touchable } from '../../../components/Touchable';
 import type { DirectorySummary } from '../../../services/library/LibraryCatalog';
 import { createStyles } from '../../../theme/createStyles';
 import { useTheme } from '../../../theme/useTheme';
-import { openDirectory } from '../../navigation/routes';
+import { useOpenDirectory } from '../../navigation/hooks/useOpenDirectory';
 import { useDirectoryName } from '../hooks/useDirectoryName';
 
 function Breadcrumb(props: { directory: DirectorySummary; isFirst: boolean }): ReactNode {
   const { directory, isFirst } = props;
   const styles = useStyles();
   const { iconSize } = useTheme();
+  const openDirectory = useOpenDirectory();
   const name = useDirectoryName(directory);
   return (
     <Touchable

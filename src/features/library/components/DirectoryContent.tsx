@@ -16,7 +16,7 @@ import { useTranslator } from '../../../components/useTranslator';
 import type { DirectoryListing, DirectorySummary } from '../../../services/library/LibraryCatalog';
 import type { Track } from '../../../services/library/Track';
 import { useTheme } from '../../../theme/useTheme';
-import { openDirectory } from '../../navigation/routes';
+import { useOpenDirectory } from '../../navigation/hooks/useOpenDirectory';
 import { SearchButton } from '../../search/components/SearchButton';
 import { TrackListActions } from '../../track-options/components/TrackListActions';
 import { useDirectoryName } from '../hooks/useDirectoryName';
@@ -37,6 +37,7 @@ export function DirectoryContent({ listing }: { listing: DirectoryListing }): Re
   const { translate } = useTranslator();
   const name = useDirectoryName(listing);
   const tint = useArtworkTint(useTrack(listing.artworkTrackId));
+  const openDirectory = useOpenDirectory();
   const trackList = useTrackList();
   const scrollOffset = useSharedValue(0);
   const [headerSize, onHeaderLayout] = useLayoutSize();
@@ -48,15 +49,21 @@ export function DirectoryContent({ listing }: { listing: DirectoryListing }): Re
   const getAllTrackIds = (): string[] =>
     library.store.getState().catalog.getDirectoryTrackIds(listing.id);
   const playDirectory = (isShuffled: boolean): void =>
-    playback.playTracks(getAllTrackIds(), { source: { kind: 'directory', name }, isShuffled });
+    playback.playTracks(getAllTrackIds(), {
+      source: { kind: 'directory', id: listing.id, name },
+      isShuffled,
+    });
 
   const playFromTrack = useCallback(
     (trackId: string) => {
       const trackIds = tracks.map(getEntryId);
       const startIndex = trackIds.indexOf(trackId);
-      playback.playTracks(trackIds, { source: { kind: 'directory', name }, startIndex });
+      playback.playTracks(trackIds, {
+        source: { kind: 'directory', id: listing.id, name },
+        startIndex,
+      });
     },
-    [playback, tracks, name],
+    [playback, tracks, listing.id, name],
   );
   const renderEntry = useCallback(
     (entry: DirectoryEntry): ReactElement =>
@@ -72,7 +79,7 @@ export function DirectoryContent({ listing }: { listing: DirectoryListing }): Re
       ) : (
         <DirectoryRow directory={entry} onPress={openDirectory} onOpenOptions={setOptionsTarget} />
       ),
-    [trackList, isSingleAlbum, playFromTrack],
+    [trackList, isSingleAlbum, playFromTrack, openDirectory],
   );
 
   return (

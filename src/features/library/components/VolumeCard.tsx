@@ -13,7 +13,7 @@ import type { VolumeKind } from '../../../platform/MediaLibrary';
 import type { Volume } from '../../../services/library/LibraryService';
 import { createStyles } from '../../../theme/createStyles';
 import { useTheme } from '../../../theme/useTheme';
-import { openDirectory } from '../../navigation/routes';
+import { useOpenDirectory } from '../../navigation/hooks/useOpenDirectory';
 
 const VOLUME_ICONS: Record<VolumeKind, IconName> = {
   internal: 'phone-portrait-outline',
@@ -26,6 +26,7 @@ export function VolumeCard({ volume, name }: { volume: Volume; name: string }): 
   const { iconSize, isLargeText } = useTheme();
   const { library } = useServices();
   const { translate } = useTranslator();
+  const openDirectory = useOpenDirectory();
   const [isDialogOpen, setDialogOpen] = useState(false);
 
   function getStatusText(): string {

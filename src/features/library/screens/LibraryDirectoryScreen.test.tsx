@@ -70,3 +70,18 @@ test('a directory that does not exist explains itself', async () => {
   await renderApp({ path: getDirectoryPath('internal/Gone') });
   expect(screen.getByText('No music here')).toBeOnTheScreen();
 });
+
+test('Back after a breadcrumb goes up, and not down to the directory that was left', async () => {
+  const app = await renderApp({ path: '/directories' });
+  for (const label of [/^Internal storage,/, /^Music,/, /^Paper Lanterns,/, 'Music', 'Back']) {
+    await app.pressControl(label);
+  }
+  expect(screen.getByRole('heading', { name: 'Internal storage' })).toBeOnTheScreen();
+});
+
+test('Go to folder inside that directory adds no screen', async () => {
+  const app = await renderApp({ path: DEMO_ALBUM_PATH });
+  for (const label of ['Options for Cast Off', 'Go to folder', 'Back'])
+    await app.pressControl(label);
+  expect(screen.getByText('Music folders')).toBeOnTheScreen();
+});

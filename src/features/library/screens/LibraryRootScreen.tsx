@@ -9,7 +9,7 @@ import { useServices } from '../../../components/ServicesContext';
 import { SkeletonRows } from '../../../components/SkeletonRows';
 import { useTranslator } from '../../../components/useTranslator';
 import type { DirectorySummary } from '../../../services/library/LibraryCatalog';
-import { openDirectory } from '../../navigation/routes';
+import { useOpenDirectory } from '../../navigation/hooks/useOpenDirectory';
 import { SearchButton } from '../../search/components/SearchButton';
 import { DirectoryOptionsSheet } from '../components/DirectoryOptionsSheet';
 import { DirectoryRow } from '../components/DirectoryRow';
@@ -31,6 +31,7 @@ export function LibraryRootScreen(): ReactNode {
   const hasScanned = useStore(library.store, (state) => state.hasScanned);
   const catalog = useStore(library.store, (state) => state.catalog);
   const directories = useMemo(() => catalog.getTopDirectories(), [catalog]);
+  const openDirectory = useOpenDirectory();
   const [optionsTarget, setOptionsTarget] = useState<DirectorySummary>();
   const rescanAction = { label: translate('directories.rescan'), onPress: useRescan() };
   const title = translate('navigation.directories');
@@ -43,7 +44,7 @@ export function LibraryRootScreen(): ReactNode {
         onOpenOptions={setOptionsTarget}
       />
     ),
-    [],
+    [openDirectory],
   );
 
   if (isDenied) {

@@ -32,3 +32,10 @@ test('an unknown path opens the Player', async () => {
   await renderApp({ path: '/no/such/screen' });
   expect(screen.getByText('Nothing playing yet')).toBeOnTheScreen();
 });
+
+test('a resize across 840 dp keeps the sleep timer sheet open', async () => {
+  const app = await renderApp({ prepareServices: playDemoAlbum });
+  await app.pressControl('Sleep timer');
+  await app.runAction(() => resizeWindow(1180));
+  expect(screen.getByLabelText('End of this track')).toBeOnTheScreen();
+});

@@ -3,5 +3,5 @@ import { useOpenTab } from './useOpenTab';
 /** Returns a function that shows the Player tab's first screen, which on a wide window is the Queue. */
 export function useOpenPlayer(): () => void {
   const openTab = useOpenTab();
-  return () => openTab('(player)', { isFirstScreen: true });
+  return () => openTab('(player)', { screen: 'index' });
 }

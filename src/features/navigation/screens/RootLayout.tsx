@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../../theme/useTheme';
 import { GlobalShortcuts } from '../../keyboard/components/GlobalShortcuts';
+import { PlayerDialogHost } from '../../player/components/PlayerDialogHost';
 import { RingtonePermissionDialog } from '../../ringtone/components/RingtonePermissionDialog';
 import { NavigationThemeProvider } from '../components/NavigationThemeProvider';
 import { NoticeSnackbar } from '../components/NoticeSnackbar';
@@ -35,13 +36,15 @@ export function RootLayout(): ReactNode {
         <NavigationThemeProvider>
           <SetBottomBarHeightContext value={setBottomBarHeight}>
             <Portal.Host>
-              <Stack screenOptions={{ headerShown: false }}>
-                <Stack.Screen name="(tabs)" />
-                <Stack.Screen
-                  name="queue"
-                  options={{ presentation: 'transparentModal', animation: 'none' }}
-                />
-              </Stack>
+              <PlayerDialogHost>
+                <Stack screenOptions={{ headerShown: false }}>
+                  <Stack.Screen name="(tabs)" />
+                  <Stack.Screen
+                    name="queue"
+                    options={{ presentation: 'transparentModal', animation: 'none' }}
+                  />
+                </Stack>
+              </PlayerDialogHost>
               <RingtonePermissionDialog />
             </Portal.Host>
           </SetBottomBarHeightContext>

@@ -17,6 +17,7 @@ import { ScanStatus } from '../../library/components/ScanStatus';
 import { useRescan } from '../../library/hooks/useRescan';
 import { useShuffleAll } from '../../library/hooks/useShuffleAll';
 import { useOpenTab } from '../../navigation/hooks/useOpenTab';
+import { SleepTimerChip } from '../../sleep-timer/components/SleepTimerChip';
 
 type LibraryStatus = 'denied' | 'blocked' | 'scanning' | 'empty' | 'ready';
 
@@ -40,9 +41,10 @@ function selectLibraryStatus({ permission, catalog, hasScanned }: LibraryState):
 export function EmptyPlayer(): ReactNode {
   const styles = useStyles();
   const { isLargeText, radius } = useTheme();
-  const { library } = useServices();
+  const { library, sleepTimer } = useServices();
   const { translate } = useTranslator();
   const status = useStore(library.store, selectLibraryStatus);
+  const isTimerActive = useStore(sleepTimer.store, (state) => state.phase !== 'inactive');
   const openTab = useOpenTab();
   const hasTile = !useIsShortWindow() && !isLargeText;
   const tileSize = Math.min(MAX_TILE_SIZE, useWindowDimensions().height * TILE_HEIGHT_RATIO);
@@ -97,6 +99,7 @@ export function EmptyPlayer(): ReactNode {
           label={translate('player.findStation')}
           onPress={() => openTab('radio')}
         />
+        {isTimerActive && <SleepTimerChip />}
       </ButtonRow>
     </View>
   );

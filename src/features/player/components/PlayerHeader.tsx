@@ -10,9 +10,9 @@ import type { TranslationKey } from '../../../i18n/TranslationKey';
 import type { QueueSource } from '../../../services/playback/PlaybackService';
 import { createStyles } from '../../../theme/createStyles';
 import { useTheme } from '../../../theme/useTheme';
-import { getRadioSourceLabelKey } from '../../radio/radioTabLabels';
 import { SearchButton } from '../../search/components/SearchButton';
 import { usePlayback } from '../hooks/usePlayback';
+import { useSourceName } from '../hooks/useSourceName';
 import { PlayerOptionsSheet } from './PlayerOptionsSheet';
 
 const SOURCE_KEYS: Record<QueueSource['kind'], TranslationKey> = {
@@ -29,8 +29,7 @@ export function PlayerHeader(): ReactNode {
   const { isLargeText } = useTheme();
   const { translate } = useTranslator();
   const source = usePlayback('source');
-  const sourceName =
-    source?.kind === 'radio' ? translate(getRadioSourceLabelKey(source)) : source?.name;
+  const sourceName = useSourceName(source);
   const [isOptionsOpen, setOptionsOpen] = useState(false);
   return (
     <View style={styles.bar}>

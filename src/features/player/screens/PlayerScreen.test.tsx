@@ -83,3 +83,24 @@ test.each(['/settings', '/effects'])('the mini player on %s opens the Player', a
   await app.pressControl('Open the Player: Cast Off, Paper Lanterns');
   expect(screen.getByLabelText('Position')).toBeOnTheScreen();
 });
+
+test('the source follows the rename of its playlist', async () => {
+  const app = await renderApp({
+    path: '/playlists',
+    prepareServices: ({ library, playlists }) =>
+      playlists.createPlaylist('Run', library.store.getState().catalog.getVisibleTrackIds()),
+  });
+  for (const label of [/^Run,/, 'Play list', 'Player']) await app.pressControl(label);
+  const [{ id }] = app.services.playlists.store.getState().playlists;
+  await app.runAction(() => app.services.playlists.renamePlaylist(id, 'Jog'));
+  expect(screen.getByText('Jog')).toBeOnTheScreen();
+});
+
+test('a running sleep timer stays reachable after the queue is cleared', async () => {
+  const app = await renderPlaying();
+  await app.pressControl('Sleep timer');
+  await app.pressControl(/^15/);
+  await app.pressKey('Escape');
+  await app.runAction(app.services.playback.clearQueue);
+  expect(screen.getByLabelText(/^Sleep timer, /)).toBeOnTheScreen();
+});

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -21,6 +21,8 @@ interface AddToPlaylistSheetProps {
   trackIds: readonly string[];
   /** The playlist that the tracks come from, which is not offered. */
   sourcePlaylistId?: string;
+  /** Called before `onClose`, unless the user cancels. */
+  onAdded?: () => void;
   onClose: () => void;
 }
 
@@ -28,7 +30,7 @@ interface AddToPlaylistSheetProps {
 const PAGE_LENGTH = 20;
 
 export function AddToPlaylistSheet(props: AddToPlaylistSheetProps): ReactNode {
-  const { trackIds, sourcePlaylistId, onClose } = props;
+  const { trackIds, sourcePlaylistId, onAdded, onClose } = props;
   const styles = useStyles();
   const { playlists } = useServices();
   const { translate } = useTranslator();
@@ -36,8 +38,11 @@ export function AddToPlaylistSheet(props: AddToPlaylistSheetProps): ReactNode {
   const [isCreating, setCreating] = useState(false);
   const [shownCount, setShownCount] = useState(PAGE_LENGTH);
   const [error, setError] = useState<PlaylistError>();
+  // The sheet stays pressable until the command resolves, so a double tap would add twice.
+  const isAdding = useRef(false);
 
-  if (isCreating) return <CreatePlaylistDialog trackIds={trackIds} onClose={onClose} />;
+  if (isCreating)
+    return <CreatePlaylistDialog trackIds={trackIds} onCreated={onAdded} onClose={onClose} />;
 
   const targets = allPlaylists.filter(({ id }) => id !== sourcePlaylistId);
   const shownPlaylists = targets
@@ -53,9 +58,15 @@ export function AddToPlaylistSheet(props: AddToPlaylistSheetProps): ReactNode {
   }
 
   async function addTracks(playlistId: string): Promise<void> {
+    if (isAdding.current) return;
+    isAdding.current = true;
     const result = await playlists.addTracks(playlistId, trackIds);
-    if (result.error) setError(result.error);
-    else onClose();
+    if (result.error) {
+      isAdding.current = false;
+      return setError(result.error);
+    }
+    onAdded?.();
+    onClose();
   }
 
   return (

@@ -48,7 +48,7 @@ export function PlaylistContent({ playlist }: { playlist: Playlist }): ReactNode
   const playItems = useCallback(
     (current: Playlist, options: Omit<PlayTracksOptions, 'source'>) =>
       playback.playTracks(getTrackIds(current), {
-        source: { kind: 'playlist', name: current.name },
+        source: { kind: 'playlist', id: current.id, name: current.name },
         ...options,
       }),
     [playback],

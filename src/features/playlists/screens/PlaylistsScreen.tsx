@@ -78,9 +78,8 @@ export function PlaylistsScreen(): ReactNode {
           getItemKey={getPlaylistId}
           getScrollLabel={getPlaylistName}
           renderItem={renderCard}
-          bottomInset={spacing.lg}
           footer={
-            <View>
+            <View style={{ paddingBottom: spacing.lg }}>
               <CardRow
                 isAction
                 title={createAction.label}

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -11,7 +11,7 @@ import { ToggleIconButton } from '../../../components/ToggleIconButton';
 import { useTranslator } from '../../../components/useTranslator';
 import { createStyles } from '../../../theme/createStyles';
 import { useTheme } from '../../../theme/useTheme';
-import { CreatePlaylistDialog } from '../../playlists/components/CreatePlaylistDialog';
+import { useOpenPlayerDialog } from '../../player/hooks/useOpenPlayerDialog';
 import { QueueSummary } from './QueueSummary';
 
 /** The header does not scroll, so in a shorter window its buttons are icons beside the title. */
@@ -29,15 +29,12 @@ export function QueueHeader(): ReactNode {
     ({ items }) => items[0] !== undefined && items[0].kind !== 'station',
   );
   const isShuffled = useStore(playback.store, (state) => state.isShuffled);
-  const [trackIdsToSave, setTrackIdsToSave] = useState<string[]>();
+  const openDialog = useOpenPlayerDialog();
 
   const saveButton = {
     icon: 'bookmark-outline',
     label: translate('queue.saveAsPlaylist'),
-    onPress() {
-      const { items } = playback.store.getState();
-      setTrackIdsToSave(items.flatMap((item) => (item.kind === 'track' ? [item.trackId] : [])));
-    },
+    onPress: () => openDialog('saveQueue'),
   } as const;
   const clearButton = {
     icon: 'trash-outline',
@@ -72,13 +69,6 @@ export function QueueHeader(): ReactNode {
           {hasTracks && <Button isCompact {...saveButton} />}
           <Button isCompact {...clearButton} />
         </ButtonRow>
-      )}
-      {trackIdsToSave && (
-        <CreatePlaylistDialog
-          title={translate('queue.saveAsPlaylist')}
-          trackIds={trackIdsToSave}
-          onClose={() => setTrackIdsToSave(undefined)}
-        />
       )}
     </View>
   );

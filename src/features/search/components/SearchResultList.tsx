@@ -1,7 +1,16 @@
-import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { Keyboard } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import type { ListHandle } from '../../../components/list/ListProps';
 import { ListRow } from '../../../components/list/ListRow';
 import { VirtualList } from '../../../components/list/VirtualList';
 import { useServices } from '../../../components/ServicesContext';
@@ -12,7 +21,8 @@ import type { DirectorySummary } from '../../../services/library/LibraryCatalog'
 import { createStyles } from '../../../theme/createStyles';
 import { DirectoryOptionsSheet } from '../../library/components/DirectoryOptionsSheet';
 import { DirectoryRow } from '../../library/components/DirectoryRow';
-import { openDirectory, openPlaylist } from '../../navigation/routes';
+import { useOpenDirectory } from '../../navigation/hooks/useOpenDirectory';
+import { openPlaylist } from '../../navigation/routes';
 import { PlaylistArtwork } from '../../playlists/components/PlaylistArtwork';
 import { TrackListActions } from '../../track-options/components/TrackListActions';
 import { MAX_TRACK_RESULT_COUNT, type SearchResults } from '../hooks/useLibrarySearch';
@@ -26,9 +36,13 @@ export function SearchResultList({ results }: { results: SearchResults }): React
   const styles = useStyles();
   const { playback } = useServices();
   const { translate } = useTranslator();
+  const openDirectory = useOpenDirectory();
   const trackList = useTrackList();
   const [optionsTarget, setOptionsTarget] = useState<DirectorySummary>();
   const rows = useMemo(() => createSearchRows(results), [results]);
+
+  const listRef = useRef<ListHandle>(null);
+  useEffect(() => listRef.current?.scrollToTop(), [results.query]);
 
   const playFromTrack = useCallback(
     (trackId: string) => {
@@ -81,6 +95,7 @@ export function SearchResultList({ results }: { results: SearchResults }): React
   return (
     <>
       <VirtualList
+        ref={listRef}
         items={rows}
         getItemKey={getRowKey}
         getItemType={getRowType}

@@ -39,7 +39,7 @@ export function AppearanceSection(): ReactNode {
         icon="color-palette-outline"
         trailing={<ColorDot color={colors.accent} size={iconSize.leading} />}
         hasChevron
-        onPress={() => router.push('/settings/accent')}
+        onPress={() => router.navigate('/settings/accent')}
       />
       <SettingSwitchRow
         name="dyslexiaFont"
@@ -51,7 +51,7 @@ export function AppearanceSection(): ReactNode {
         icon="resize-outline"
         value={formatNumber(useSetting('textScale'), { style: 'percent' })}
         hasChevron
-        onPress={() => router.push('/settings/text-size')}
+        onPress={() => router.navigate('/settings/text-size')}
       />
       <ChoiceRow
         label={translate('settings.language')}

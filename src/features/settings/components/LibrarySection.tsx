@@ -38,13 +38,13 @@ export function LibrarySection(): ReactNode {
         icon="eye-off-outline"
         value={formatNumber(useSetting('hiddenDirectoryIds').length)}
         hasChevron
-        onPress={() => router.push('/settings/hidden')}
+        onPress={() => router.navigate('/settings/hidden')}
       />
       <MenuRow
         label={translate('backup.title')}
         icon="archive-outline"
         hasChevron
-        onPress={() => router.push('/settings/backup')}
+        onPress={() => router.navigate('/settings/backup')}
       />
     </Section>
   );

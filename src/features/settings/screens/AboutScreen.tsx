@@ -41,7 +41,7 @@ export function AboutScreen(): ReactNode {
           label={translate('settings.licences')}
           icon="document-text-outline"
           hasChevron
-          onPress={() => router.push('/settings/licences')}
+          onPress={() => router.navigate('/settings/licences')}
         />
       </Section>
     </ScrollScreen>

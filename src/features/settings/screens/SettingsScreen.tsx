@@ -28,13 +28,13 @@ export function SettingsScreen(): ReactNode {
           icon="hardware-chip-outline"
           value={translate(CONNECTION_STATE_KEYS[connectionState])}
           hasChevron
-          onPress={() => router.push('/settings/board')}
+          onPress={() => router.navigate('/settings/board')}
         />
         <MenuRow
           label={translate('keyboard.title')}
           icon="keyboard"
           hasChevron
-          onPress={() => router.push('/settings/shortcuts')}
+          onPress={() => router.navigate('/settings/shortcuts')}
         />
       </Section>
       <Section title={translate('settings.help')}>
@@ -47,7 +47,7 @@ export function SettingsScreen(): ReactNode {
           label={translate('settings.about')}
           icon="information-circle-outline"
           hasChevron
-          onPress={() => router.push('/settings/about')}
+          onPress={() => router.navigate('/settings/about')}
         />
       </Section>
     </ScrollScreen>

@@ -1,24 +1,15 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { Button } from '../../../components/Button';
 import { useServices } from '../../../components/ServicesContext';
 import { useTranslator } from '../../../components/useTranslator';
 import { formatClockDuration } from '../../../lib/formatClockDuration';
+import { useOpenPlayerDialog } from '../../player/hooks/useOpenPlayerDialog';
 import { formatSpokenCountdown } from '../formatSpokenCountdown';
-import { SleepTimerSheet } from './SleepTimerSheet';
 
 export function SleepTimerChip(): ReactNode {
-  const [isSheetOpen, setSheetOpen] = useState(false);
-  return (
-    <>
-      <CountdownButton onPress={() => setSheetOpen(true)} />
-      {isSheetOpen && <SleepTimerSheet onClose={() => setSheetOpen(false)} />}
-    </>
-  );
-}
-
-function CountdownButton({ onPress }: { onPress: () => void }): ReactNode {
+  const openDialog = useOpenPlayerDialog();
   const { phase, remainingMs } = useStore(useServices().sleepTimer.store);
   const translator = useTranslator();
   const { translate } = translator;
@@ -48,7 +39,7 @@ function CountdownButton({ onPress }: { onPress: () => void }): ReactNode {
       icon={phase === 'inactive' ? 'moon-outline' : 'moon'}
       variant={phase === 'inactive' ? 'tonal' : 'accent'}
       {...getTexts()}
-      onPress={onPress}
+      onPress={() => openDialog('sleepTimer')}
     />
   );
 }

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import { DEMO_ALBUM_DIRECTORY_ID } from '../../../../dev/demo/demoLibrary';
 import {
   DEMO_ALBUM_PATH,
   getQueueTitles,
@@ -69,4 +70,35 @@ test('the system Back action ends the selection', async () => {
   const app = await startSelection();
   await app.runAction(app.platform.systemUi.pressBack);
   expect(screen.queryByText('1 selected')).toBeNull();
+});
+
+test('a selected track that a scan removes leaves the count', async () => {
+  const app = await startSelection();
+  await app.pressControl(/^Copper Sky/);
+  app.platform.mediaLibrary.removeFile(`${DEMO_ALBUM_DIRECTORY_ID}/05 Slack Water.mp3`);
+  await app.runAction(app.services.library.rescanLibrary);
+  expect(screen.getByText('1 selected')).toBeOnTheScreen();
+});
+
+async function openPlaylistSheet() {
+  const app = await startSelection({
+    path: DEMO_ALBUM_PATH,
+    prepareServices: ({ playlists }) => playlists.createPlaylist('Run'),
+  });
+  await app.pressControl('Actions');
+  await app.pressControl('Add to list');
+  return app;
+}
+
+test('cancelling Add to list keeps the selection', async () => {
+  const app = await openPlaylistSheet();
+  await app.pressKey('Escape');
+  expect(screen.getByText('1 selected')).toBeOnTheScreen();
+});
+
+test('a double tap on a playlist adds the selection once', async () => {
+  const app = await openPlaylistSheet();
+  const row = screen.getByLabelText(/^Run/);
+  await app.runAction(() => [row, row].forEach((element) => fireEvent.press(element)));
+  expect(app.services.playlists.store.getState().playlists[0].items).toHaveLength(1);
 });

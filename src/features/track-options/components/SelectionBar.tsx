@@ -77,7 +77,11 @@ export function SelectionBar(props: SelectionBarProps): ReactNode {
         />
       )}
       {openSheet === 'playlists' && (
-        <AddToPlaylistSheet trackIds={getTrackIds()} onClose={endSelection} />
+        <AddToPlaylistSheet
+          trackIds={getTrackIds()}
+          onAdded={endSelection}
+          onClose={() => setOpenSheet(undefined)}
+        />
       )}
     </View>
   );

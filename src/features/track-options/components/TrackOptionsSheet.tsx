@@ -9,8 +9,7 @@ import { useTranslator } from '../../../components/useTranslator';
 import { joinDetails } from '../../../lib/joinDetails';
 import { getDisplayTitle } from '../../../services/library/getDisplayTitle';
 import { getParentPath, isExternalTrackId } from '../../../services/library/libraryIds';
-import { useOpenTab } from '../../navigation/hooks/useOpenTab';
-import { openDirectory } from '../../navigation/routes';
+import { useOpenDirectory } from '../../navigation/hooks/useOpenDirectory';
 import { AddToPlaylistSheet } from '../../playlists/components/AddToPlaylistSheet';
 import { useQueueOptions } from '../hooks/useQueueOptions';
 import { TrackDetailsSheet } from './TrackDetailsSheet';
@@ -27,7 +26,7 @@ export function TrackOptionsSheet(props: TrackOptionsSheetProps): ReactNode {
   const { trackId, extraOptions, onSelect, onClose } = props;
   const { library, ringtone } = useServices();
   const { translate } = useTranslator();
-  const openTab = useOpenTab();
+  const openDirectory = useOpenDirectory();
   const track = useTrack(trackId);
   const title = getDisplayTitle(track, useSetting('showFileNames'));
   const [page, setPage] = useState<'options' | 'playlists' | 'details'>('options');
@@ -59,11 +58,7 @@ export function TrackOptionsSheet(props: TrackOptionsSheetProps): ReactNode {
         isDirectoryVisible !== undefined && {
           label: translate('options.goToDirectory'),
           icon: 'folder-open-outline',
-          onPress() {
-            // Closes the Queue, over which the router would push a second set of tabs.
-            openTab('directories');
-            openDirectory(directoryId);
-          },
+          onPress: () => openDirectory(directoryId),
         },
         {
           label: translate('options.details'),
