@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createTranslator } from '../../i18n/createTranslator';
-import { resolveLanguage } from '../../i18n/languages';
+import { resolveLanguage, resolveLocaleTag } from '../../i18n/languages';
 import type { Translator } from '../../i18n/Translator';
 import type { AppLifecycle } from '../../platform/AppLifecycle';
 import type { SystemInfo } from '../../platform/SystemInfo';
@@ -33,9 +33,14 @@ export function createSettingsService(dependencies: Dependencies): SettingsServi
   const { storage, systemInfo, appLifecycle } = dependencies;
 
   function selectTranslator(settings: Settings, current?: Translator): Translator {
-    const language = settings.language ?? resolveLanguage(systemInfo.getSystemLanguageTags());
+    const systemTags = systemInfo.getSystemLanguageTags();
+    const language = settings.language ?? resolveLanguage(systemTags);
     if (current?.language === language) return current;
-    return createTranslator(language, () => systemInfo.uses24HourClock());
+    return createTranslator(
+      language,
+      () => systemInfo.uses24HourClock(),
+      resolveLocaleTag(language, systemTags),
+    );
   }
 
   const store = createStore<SettingsState>(() => ({

@@ -12,7 +12,11 @@ const integersSchema = createArraySchema<number>(Number.isSafeInteger);
 const stringsSchema = createArraySchema<string>((value) => typeof value === 'string');
 
 const sourceSchema = z
-  .object({ kind: z.enum(QUEUE_SOURCE_KINDS), name: z.string().optional() })
+  .object({
+    kind: z.enum(QUEUE_SOURCE_KINDS),
+    id: z.string().optional(),
+    name: z.string().optional(),
+  })
   .nullable();
 
 /** Two columns with one value a track. Splitting off the directories triples the encoding time. */

@@ -19,6 +19,8 @@ export const QUEUE_SOURCE_KINDS = [
 /** Where the queue came from, for the Player's "Playing from" label. */
 export interface QueueSource {
   kind: (typeof QUEUE_SOURCE_KINDS)[number];
+  /** The directory or playlist id. */
+  id?: string;
   /** The directory or playlist name, the search query, or the name of the station list. */
   name?: string;
 }
