@@ -3,7 +3,8 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { NameError } from '../../lib/validateName';
 import type { M3uCommands } from './createM3uCommands';
 import type { PlaylistBackupCommands } from './createPlaylistBackupCommands';
-import type { Playlist, PlaylistLimitError } from './Playlist';
+import type { Playlist, PlaylistLimitError, PlaylistItem } from './Playlist';
+import type { PlaylistSummary } from './summarizePlaylist';
 
 export interface PlaylistState {
   /** `unavailable`: the stored playlists could not be read, so every edit is refused. */
@@ -24,6 +25,8 @@ export interface PlaylistService extends M3uCommands, PlaylistBackupCommands {
   getPlaylist(playlistId: string): Playlist | undefined;
   /** Playlists whose name holds every word of `query`, ignoring case and accents. */
   searchPlaylists(query: string): Playlist[];
+  /** Works in slices, so that a long playlist does not delay its screen. */
+  summarizeItems(items: readonly PlaylistItem[]): Promise<PlaylistSummary>;
 
   /** Confirms with a notice when `trackIds` is not empty. */
   createPlaylist(name: string, trackIds?: readonly string[]): Promise<PlaylistResult>;

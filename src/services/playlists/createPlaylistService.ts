@@ -13,6 +13,7 @@ import { createPlaylistRepository } from './createPlaylistRepository';
 import { findLimitError, type Playlist, type PlaylistItem } from './Playlist';
 import type { PlaylistResult, PlaylistService } from './PlaylistService';
 import { reinsertItems } from './reinsertItems';
+import { summarizePlaylist } from './summarizePlaylist';
 
 interface Dependencies {
   fileStore: FileStore;
@@ -28,7 +29,7 @@ function omitExternalTracks(trackIds: readonly string[]): string[] {
 }
 
 export function createPlaylistService(dependencies: Dependencies): PlaylistService {
-  const { library, notices } = dependencies;
+  const { library, notices, scheduler } = dependencies;
   const repository = createPlaylistRepository(dependencies);
   const { store, getPlaylist, getPlaylists, waitUntilRestored } = repository;
   connectLibrary({ ...dependencies, repository });
@@ -105,6 +106,8 @@ export function createPlaylistService(dependencies: Dependencies): PlaylistServi
     getPlaylist,
     restoreState: repository.restoreState,
 
+    summarizeItems: (items) =>
+      summarizePlaylist(items, library.store.getState().catalog, scheduler),
     searchPlaylists(query) {
       const index = createTextIndex<Playlist>();
       for (const playlist of getPlaylists()) index.addEntry(playlist, playlist.name);

@@ -1,5 +1,7 @@
+import type { Scheduler } from '../../platform/Scheduler';
 import type { LibraryCatalog } from '../library/LibraryCatalog';
 import type { Track } from '../library/Track';
+import { forEachInSlices } from './forEachInSlices';
 import type { PlaylistItem } from './Playlist';
 
 export interface PlaylistSummary {
@@ -14,14 +16,15 @@ const MAX_EXAMINED_ITEM_COUNT = 200;
 /** Each edit repeats the summary, so the lookups are kept for as long as their catalog. */
 const durationCaches = new WeakMap<LibraryCatalog, Map<string, number | null>>();
 
-export function summarizePlaylist(
+export async function summarizePlaylist(
   items: readonly PlaylistItem[],
   catalog: LibraryCatalog,
-): PlaylistSummary {
+  scheduler: Scheduler,
+): Promise<PlaylistSummary> {
   const durationsMs = durationCaches.get(catalog) ?? new Map<string, number | null>();
   durationCaches.set(catalog, durationsMs);
   const summary = { missingCount: 0, durationMs: 0 };
-  for (const { trackId } of items) {
+  await forEachInSlices(items, scheduler, ({ trackId }) => {
     let durationMs = durationsMs.get(trackId);
     if (durationMs === undefined) {
       durationMs = catalog.getPlayableDurationMs(trackId);
@@ -29,7 +32,7 @@ export function summarizePlaylist(
     }
     if (durationMs === null) summary.missingCount += 1;
     else summary.durationMs += durationMs;
-  }
+  });
   return summary;
 }
 
