@@ -2,13 +2,13 @@ import type { PlatformAdapters } from '../../src/platform/PlatformAdapters';
 import type { Scheduler } from '../../src/platform/Scheduler';
 import { createFakeAppLifecycle, type FakeAppLifecycle } from './createFakeAppLifecycle';
 import { createFakeAudioEffects, type FakeAudioEffects } from './createFakeAudioEffects';
-import { createFakeFileStore, type FakeFileStore } from './createFakeFileStore';
 import { createFakeAudioPlayer, type FakeAudioPlayer } from './createFakeAudioPlayer';
+import { createFakeBluetoothSerial, type FakeBluetoothSerial } from './createFakeBluetoothSerial';
 import {
   createFakeExternalFileSource,
   type FakeExternalFileSource,
 } from './createFakeExternalFileSource';
-import { createFakeBluetoothSerial, type FakeBluetoothSerial } from './createFakeBluetoothSerial';
+import { createFakeFileStore, type FakeFileStore } from './createFakeFileStore';
 import { createFakeHomeWidget, type FakeHomeWidget } from './createFakeHomeWidget';
 import { createFakeHttpClient, type FakeHttpClient } from './createFakeHttpClient';
 import { createFakeKeyboardInput, type FakeKeyboardInput } from './createFakeKeyboardInput';

@@ -1,4 +1,3 @@
-import type { PlatformAdapters } from '../platform/PlatformAdapters';
 import type { SystemInfo } from '../platform/SystemInfo';
 import type { SystemUi } from '../platform/SystemUi';
 import { type BackupService, createBackupService } from './backup/createBackupService';
@@ -18,6 +17,7 @@ import { createRadioService } from './radio/createRadioService';
 import type { RadioService } from './radio/RadioService';
 import { resolveStreamUrl } from './radio/resolveStreamUrl';
 import { createRingtoneService, type RingtoneService } from './ringtone/createRingtoneService';
+import type { ServiceDependencies } from './ServiceDependencies';
 import { createSettingsService, type SettingsService } from './settings/createSettingsService';
 import { createSleepTimerService } from './sleep-timer/createSleepTimerService';
 import type { SleepTimerService } from './sleep-timer/SleepTimerService';
@@ -51,7 +51,7 @@ export interface Services {
 }
 
 /** Runs once a process, outside React, since the notification and widget work with no screen. */
-export function createServices(platform: PlatformAdapters): Services {
+export function createServices(platform: ServiceDependencies): Services {
   const notices = createNoticeService();
   const storage = createStorageService({ ...platform, notices });
   const settings = createSettingsService({ ...platform, storage });

@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 
 import { createRadioDirectory } from '../../services/radio/createRadioDirectory';
-import type { PlatformAdapters } from '../PlatformAdapters';
+import type { ServiceDependencies } from '../../services/ServiceDependencies';
 import { createAndroidAppLifecycle } from './createAndroidAppLifecycle';
 import { createAndroidAudioEffects } from './createAndroidAudioEffects';
 import { createAndroidAudioPlayer } from './createAndroidAudioPlayer';
@@ -22,7 +22,7 @@ import { createAndroidSystemUi } from './createAndroidSystemUi';
 import { createAndroidSystemVolume } from './createAndroidSystemVolume';
 import { createAndroidTimePicker } from './createAndroidTimePicker';
 
-export function createAndroidPlatform(): PlatformAdapters {
+export function createAndroidPlatform(): ServiceDependencies {
   const fileStore = createAndroidFileStore();
   const httpClient = createAndroidHttpClient();
   const networkMonitor = createAndroidNetworkMonitor();

@@ -1,9 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
-import { createRingtoneService } from './createRingtoneService';
 import { createFakeAppLifecycle } from '../../../dev/fakes/createFakeAppLifecycle';
 import { createFakeRingtoneAdapter } from '../../../dev/fakes/createFakeRingtoneAdapter';
 import { createNoticeService } from '../notices/createNoticeService';
+import { createRingtoneService } from './createRingtoneService';
 
 const TRACK_ID = 'internal/Music/Low Tide.mp3';
 const URI = 'content://media/external/audio/media/1';
