@@ -28,6 +28,10 @@ export async function openPreview(page: Page, options: PreviewOptions = {}): Pro
   });
   await page.goto(`${path}${path.includes('?') ? '&' : '?'}${query}`);
   await page.waitForFunction(() => window.foldtone && document.querySelector('[role=tablist]'));
+  // The key bindings are effects, which run after the first paint.
+  await page.evaluate(
+    () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 })),
+  );
 
   const { translate } = createTranslator(settings.language ?? 'en', () => true);
   const getControlByText = (text: string): Locator =>

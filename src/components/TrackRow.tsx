@@ -6,8 +6,6 @@ import { joinDetails } from '../lib/joinDetails';
 import { getDisplayTitle } from '../services/library/getDisplayTitle';
 import { getVolumeName } from '../services/library/getVolumeName';
 import type { PlaybackState } from '../services/playback/PlaybackService';
-import { useTheme } from '../theme/useTheme';
-import { AppText } from './AppText';
 import { Artwork } from './Artwork';
 import { ListRow } from './list/ListRow';
 import { useServices } from './ServicesContext';
@@ -38,7 +36,6 @@ export const TrackRow = memo(function TrackRow(props: TrackRowProps): ReactNode 
   const { trackList, entryKey, trackId, isNumbered, hasDuration, onPress } = props;
   const { library, playback } = useServices();
   const { translate, formatSpokenDuration } = useTranslator();
-  const { typography } = useTheme();
   const track = useTrack(trackId);
   const title = getDisplayTitle(track, useSetting('showFileNames'));
   const isSelected = useStore(trackList, (state) => state.selectedKeys?.has(entryKey));
@@ -52,24 +49,13 @@ export const TrackRow = memo(function TrackRow(props: TrackRowProps): ReactNode 
     : (track.artist ?? translate('options.unknownArtist'));
   const showsDuration = hasDuration && !track.isMissing && track.durationMs > 0;
 
-  const leading = isNumbered ? (
-    <AppText
-      color="textSecondary"
-      align="center"
-      style={{ minWidth: typography.body.fontSize * 1.6 }}
-    >
-      {track.trackNo}
-    </AppText>
-  ) : (
-    <Artwork track={track} />
-  );
-
   return (
     <ListRow
       title={title}
       subtitle={joinDetails(description, showsDuration && formatClockDuration(track.durationMs))}
       accessibilityHint={showsDuration ? formatSpokenDuration(track.durationMs) : undefined}
-      leading={leading}
+      ordinal={isNumbered ? track.trackNo : undefined}
+      leading={!isNumbered && <Artwork track={track} />}
       isCurrent={isCurrent}
       isPlaying={isPlaying}
       isDimmed={track.isMissing}

@@ -19,7 +19,9 @@ export type { RowAction } from './useListActions';
 export interface ListRowProps {
   title: string;
   subtitle?: string;
-  /** Artwork, a badge or a track number. Left out when large text needs the width. */
+  /** A track number, in a column before the row's touch target. */
+  ordinal?: number;
+  /** Artwork or a badge. Left out when large text needs the width. */
   leading?: ReactNode;
   /** Sits outside the row's touch target, so it may be a control. */
   trailing?: ReactNode;
@@ -70,6 +72,11 @@ export function ListRow(props: ListRowProps): ReactNode {
     <View
       style={[styles.row, isCurrent && reorderRow && styles.current, isSelected && styles.selected]}
     >
+      {props.ordinal !== undefined && hasRoomForLeading && (
+        <AppText aria-hidden color="textSecondary" align="center" style={styles.ordinal}>
+          {props.ordinal}
+        </AppText>
+      )}
       <Touchable
         label={labelParts.filter(Boolean).join(', ')}
         role={isSelecting ? 'checkbox' : 'button'}
@@ -124,26 +131,29 @@ export function ListRow(props: ListRowProps): ReactNode {
   );
 }
 
-const useStyles = createStyles(({ colors, radius, reorderRowHeight, rowHeight, spacing }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginLeft: spacing.sm,
-    marginRight: spacing.xs,
-    borderRadius: radius.tile,
-  },
-  current: { backgroundColor: colors.surfaceVariant },
-  selected: { backgroundColor: colors.accentContainer },
-  target: {
-    flex: 1,
-    minHeight: rowHeight,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 14,
-    padding: spacing.sm,
-    borderRadius: radius.tile,
-  },
-  fixedHeightTarget: { height: reorderRowHeight, paddingVertical: 0 },
-  texts: { flex: 1, gap: 2 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-}));
+const useStyles = createStyles(
+  ({ colors, radius, reorderRowHeight, rowHeight, spacing, typography }) => ({
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      marginLeft: spacing.sm,
+      marginRight: spacing.xs,
+      borderRadius: radius.tile,
+    },
+    current: { backgroundColor: colors.surfaceVariant },
+    selected: { backgroundColor: colors.accentContainer },
+    target: {
+      flex: 1,
+      minHeight: rowHeight,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 14,
+      padding: spacing.sm,
+      borderRadius: radius.tile,
+    },
+    fixedHeightTarget: { height: reorderRowHeight, paddingVertical: 0 },
+    ordinal: { minWidth: typography.body.fontSize * 2, marginLeft: spacing.sm, flexShrink: 0 },
+    texts: { flex: 1, gap: 2 },
+    titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  }),
+);

@@ -44,7 +44,7 @@ export function VirtualList<Item>({ ref, ...props }: VirtualListProps<Item>): Re
         ? { y: list.getFirstItemOffset() + layout.y, height: layout.height }
         : undefined;
     },
-    scrollToRow: (index) => void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 }),
+    scrollToRow: (index) => listRef.current?.scrollToIndex({ index, viewPosition: 0.5 }),
   });
 
   const scrollToOffset = useCallback(

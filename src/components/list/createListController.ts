@@ -10,7 +10,8 @@ export interface ListAdapter {
   getRowBounds(index: number): { y: number; height: number } | undefined;
   /** The part of the content that is on screen and that no bar covers. */
   getVisibleBounds(): { y: number; height: number };
-  scrollToRow(index: number): void;
+  /** Returns a promise when the list reaches the row in several steps. */
+  scrollToRow(index: number): Promise<void> | void;
   leaveList(): void;
   onMove?: (fromIndex: number, toIndex: number) => void;
   onRemove?: (index: number) => void;
@@ -46,13 +47,13 @@ export function createListController(): ListController {
     if (itemKey !== undefined) store.setState({ focusRequest: { itemKey, index } });
   }
 
-  function revealRow(index: number): void {
+  function revealRow(index: number): Promise<void> | void {
     if (index < 0 || index >= list.itemCount) return;
     const row = list.getRowBounds(index);
     const visible = list.getVisibleBounds();
     const isVisible = row && row.y >= visible.y && row.y + row.height <= visible.y + visible.height;
     const isLaidOut = visible.height > 0;
-    if (isLaidOut && !isVisible) list.scrollToRow(index);
+    if (isLaidOut && !isVisible) return list.scrollToRow(index);
   }
 
   function findFocusableIndex(startIndex: number, step: number): number | undefined {
@@ -68,8 +69,11 @@ export function createListController(): ListController {
     const index =
       findFocusableIndex(startIndex, direction) ?? findFocusableIndex(startIndex, -direction);
     if (index === undefined) return;
-    revealRow(index);
-    requestFocus(list.getKey(index), index);
+    const itemKey = list.getKey(index);
+    // A row that takes focus in the middle of a scroll is recycled for another item.
+    const scroll = revealRow(index);
+    if (scroll) void scroll.then(() => requestFocus(itemKey, index));
+    else requestFocus(itemKey, index);
   }
 
   return {
