@@ -44,7 +44,8 @@ export function VirtualList<Item>({ ref, ...props }: VirtualListProps<Item>): Re
         ? { y: list.getFirstItemOffset() + layout.y, height: layout.height }
         : undefined;
     },
-    scrollToRow: (index) => listRef.current?.scrollToIndex({ index, viewPosition: 0.5 }),
+    scrollToRow: (index) =>
+      listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false }),
   });
 
   const scrollToOffset = useCallback(
